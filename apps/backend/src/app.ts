@@ -1,0 +1,32 @@
+import { openDatabase } from "./db/connection"
+import { applyMigrations } from "./db/migrate"
+import { buildApi } from "./http/api"
+import type { Services } from "./routes/services"
+
+type ServerOptions = Omit<Services, "db" | "clock"> & Partial<Pick<Services, "clock">>
+
+export interface Server {
+  url: string
+  /** Lets the requests under way finish first. */
+  close(): Promise<void>
+}
+
+const systemClock = () => new Date().toISOString()
+
+/** Migrates the database and listens. Every entry point starts the server through this. */
+export async function startServer({
+  clock = systemClock,
+  ...options
+}: ServerOptions): Promise<Server> {
+  const { DATABASE_URL, HOST, PORT } = options.settings
+  const db = openDatabase(DATABASE_URL)
+  try {
+    await applyMigrations(db)
+    const api = await buildApi({ ...options, db, clock })
+    const url = await api.listen({ host: HOST, port: PORT })
+    return { url, close: () => api.close().then(() => db.$client.end()) }
+  } catch (error) {
+    await db.$client.end()
+    throw error
+  }
+}
