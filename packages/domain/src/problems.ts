@@ -5,6 +5,7 @@ export const PROBLEMS = {
   unauthenticated: [401, "Sign in to continue."],
   wrong_credentials: [401, "The e-mail address or the password is wrong."],
   wrong_code: [401, "The code is wrong or has expired."],
+  account_deactivated: [401, "This account has been deactivated."],
 
   forbidden: [403, "Your role may not do this."],
   sign_up_closed: [403, "This server does not accept new organizations."],
