@@ -1,3 +1,4 @@
+/// <reference types="node" />
 import nativewind from "nativewind/preset"
 import type { Config } from "tailwindcss"
 import defaultTheme from "tailwindcss/defaultTheme"
@@ -59,7 +60,7 @@ export default {
       ),
     },
     // Space is in pixels and type in rems, so that only type grows with the reader's text size.
-    spacing: mapValues(defaultTheme.spacing, (size) =>
+    spacing: mapValues({ ...defaultTheme.spacing }, (size) =>
       size.endsWith("rem") ? px(parseFloat(size) * 16) : size,
     ),
     fontSize: {

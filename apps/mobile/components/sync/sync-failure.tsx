@@ -1,0 +1,35 @@
+import type { ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { DiscardUnsent } from "@/components/sync/discard-unsent"
+import { Button } from "@/components/ui/button"
+import { Notice } from "@/components/ui/notice"
+import { useQueueActions, useQueueRow } from "@/hooks/use-sync"
+
+interface SyncFailureProps {
+  /** A visit's, an action item's or a request's. */
+  id: string
+  /** One more small button. */
+  children?: ReactNode
+  className?: string
+}
+
+/** Why a record has not reached the server and what to do about it; nothing unless it has failed. */
+export function SyncFailure({ id, children, className }: SyncFailureProps) {
+  const { t } = useTranslation()
+  const row = useQueueRow(id)
+  const queue = useQueueActions()
+  if (!row?.failure) return null
+
+  const { code, remedy } = row.failure
+  return (
+    <Notice
+      tone="danger"
+      message={`${t(`errors.${code}`)}\n${t(`sync.remedies.${remedy}`)}`}
+      className={className}
+    >
+      <DiscardUnsent row={row} />
+      {children}
+      <Button size="sm" label={t("common.retry")} onPress={() => queue.retry(id)} />
+    </Notice>
+  )
+}

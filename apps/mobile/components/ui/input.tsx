@@ -1,0 +1,61 @@
+import { type ComponentPropsWithRef, type ReactNode, useState } from "react"
+import { Platform, TextInput, View } from "react-native"
+import { useLanguage } from "@/context/language"
+import { textDirection } from "@/lib/bidi"
+import { cn } from "@/lib/cn"
+
+export interface InputProps extends ComponentPropsWithRef<typeof TextInput> {
+  label: string
+  /** Fixes it: `ltr` for addresses, codes and English content, `rtl` for Arabic content. */
+  direction?: "ltr" | "rtl"
+  invalid?: boolean
+  start?: ReactNode
+  end?: ReactNode
+}
+
+/** Unless its direction is fixed, what is typed keeps its own and lines up with the page. */
+export function Input({ label, direction, invalid, start, end, className, ...props }: InputProps) {
+  const page = useLanguage().direction
+  const [focused, setFocused] = useState(false)
+  const side = direction ?? page
+  // In a mirrored layout iOS swaps an input's left and right; Android and browsers do not.
+  const swapped = Platform.OS === "ios" && page === "rtl"
+  const writingDirection = direction ?? (props.value ? textDirection(props.value) : page)
+
+  return (
+    <View
+      className={cn(
+        "flex-row items-center rounded-control border border-border bg-muted",
+        focused && "border-foreground",
+        invalid && "border-danger",
+        className,
+      )}
+    >
+      {start}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        textAlignVertical={props.multiline ? "top" : "center"}
+        {...props}
+        onFocus={(event) => {
+          setFocused(true)
+          props.onFocus?.(event)
+        }}
+        onBlur={(event) => {
+          setFocused(false)
+          props.onBlur?.(event)
+        }}
+        style={[
+          { writingDirection, textAlign: (side === "rtl") === swapped ? "left" : "right" },
+          props.style,
+        ]}
+        className={cn(
+          // No line height: iOS sets the text of an input that has one off its centre.
+          "min-h-12 min-w-0 flex-1 px-3.5 py-2.5 font-normal text-[1rem] text-foreground placeholder:text-muted-foreground web:outline-none",
+          props.multiline && "max-h-60 min-h-24",
+        )}
+      />
+      {end}
+    </View>
+  )
+}

@@ -1,0 +1,64 @@
+import type {
+  ActionItemStatus,
+  BranchQuery,
+  BranchRequest,
+  Day,
+  RequestStatus,
+} from "@jawla/domain"
+import type { NativeStackScreenProps } from "@react-navigation/native-stack"
+
+/** A list's filters, and the record that is open beside it. */
+type List<Filters = object> = (Partial<Filters> & { selected?: string }) | undefined
+
+/** Params are stored between launches, so they hold plain JSON: ids and filters, never records. */
+export type Routes = {
+  SignIn: undefined
+  AskForCode: { purpose: "invitation" | "reset" | "organization"; email?: string }
+  SetPassword: { purpose: "invitation" | "reset"; email?: string }
+  CreateOrganization: { email: string }
+
+  Home: undefined
+  Settings: undefined
+
+  Visits: List<{
+    /** `open` is scheduled and in progress together, as Home counts them. */
+    tab: "upcoming" | "in_progress" | "completed" | "cancelled" | "open"
+    branchId: string
+    from: Day
+    to: Day
+  }>
+  Visit: { id: string }
+  VisitForm: { id?: string; branchId?: string } | undefined
+  Runner: { id: string; criterionId?: string }
+  Summary: { id: string }
+
+  ActionItems: List<{
+    scope: "mine" | "branch" | "all" | "to_verify"
+    status: ActionItemStatus[]
+    branchId: string
+  }>
+  ActionItem: { id: string }
+  ActionItemForm:
+    | { id?: string; branchId?: string; visitId?: string; criterionId?: string }
+    | undefined
+
+  Requests: List<{ type: BranchRequest["type"]; status: RequestStatus[]; branchId: string }>
+  Request: { id: string }
+  RequestForm: { id?: string; branchId?: string } | undefined
+
+  Branches: List<{ sort: BranchQuery["sort"] }>
+  Branch: { id: string }
+  BranchForm: { id?: string } | undefined
+
+  Templates: List
+  Template: { id: string }
+  TemplateEditor: { id?: string } | undefined
+
+  Users: List
+  User: { id: string }
+  UserForm: { id?: string } | undefined
+}
+
+export type RouteName = keyof Routes
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Routes, Name>
+export type DetailRoute = "Visit" | "ActionItem" | "Request" | "Branch" | "Template" | "User"

@@ -1,0 +1,15 @@
+export const validation = {
+  required: "This is required.",
+  invalid: "This value is not valid.",
+  too_short_one: "Use at least {{count}} character.",
+  too_short_other: "Use at least {{count}} characters.",
+  too_long_one: "Use at most {{count}} character.",
+  too_long_other: "Use at most {{count}} characters.",
+  too_many: "The limit is {{count}}.",
+  out_of_range: "Enter a whole number from {{min}} to {{max}}.",
+  not_an_email: "Enter a valid e-mail address.",
+  not_a_code: "Enter the {{count}}-digit code from the e-mail.",
+  not_a_date: "Choose a valid date.",
+  one_language: "Fill this in Arabic or English, or both.",
+  repeated: "This appears more than once.",
+} as const

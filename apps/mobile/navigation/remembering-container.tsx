@@ -1,0 +1,65 @@
+import {
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type Theme,
+} from "@react-navigation/native"
+import * as SplashScreen from "expo-splash-screen"
+import { type ReactNode, useEffect, useState } from "react"
+import { useTranslation } from "react-i18next"
+import * as z from "zod"
+import { useDrafts } from "@/context/drafts"
+import { useLanguage } from "@/context/language"
+import { usePalette } from "@/hooks/use-palette"
+import { type Palette, PALETTES } from "@/lib/theme"
+
+const DRAFT_NAME = "navigation"
+
+/** Names and params only. The navigators rebuild the rest, and drop screens that are no longer theirs. */
+const placeSchema: z.ZodType<InitialState> = z.object({
+  routes: z.array(
+    z.object({
+      name: z.string(),
+      params: z.looseObject({}).optional(),
+      state: z.lazy(() => placeSchema).optional(),
+    }),
+  ),
+})
+
+function navigatorTheme(palette: Palette): Theme {
+  const { primary, background, card, border, foreground: text, danger: notification } = palette
+  return {
+    ...DefaultTheme,
+    dark: palette === PALETTES.dark,
+    colors: { primary, background, card, border, text, notification },
+  }
+}
+
+/** Reopens the screens that were open before a reload or a kill. */
+export function RememberingContainer({ children }: { children: ReactNode }) {
+  const { t } = useTranslation()
+  const { direction } = useLanguage()
+  const palette = usePalette()
+  const drafts = useDrafts()
+  const [start, setStart] = useState<{ place: InitialState | undefined }>()
+
+  useEffect(() => {
+    void drafts
+      .read(DRAFT_NAME)
+      .then((kept) => setStart({ place: placeSchema.safeParse(kept).data }))
+  }, [drafts])
+
+  if (!start) return null
+  return (
+    <NavigationContainer
+      direction={direction}
+      theme={navigatorTheme(palette)}
+      documentTitle={{ formatter: () => t("common.appName") }}
+      initialState={start.place}
+      onReady={SplashScreen.hide}
+      onStateChange={(state) => state && drafts.keep(DRAFT_NAME, placeSchema.parse(state))}
+    >
+      {children}
+    </NavigationContainer>
+  )
+}
