@@ -13,8 +13,8 @@ type List<Filters = object> = (Partial<Filters> & { selected?: string }) | undef
 /** Params are stored between launches, so they hold plain JSON: ids and filters, never records. */
 export type Routes = {
   SignIn: undefined
-  AskForCode: { purpose: "invitation" | "reset" | "organization"; email?: string }
-  SetPassword: { purpose: "invitation" | "reset"; email?: string }
+  AskForCode: { purpose: "reset" | "organization"; email: string }
+  SetPassword: { purpose: "invitation" | "reset"; email: string }
   CreateOrganization: { email: string }
 
   Home: undefined

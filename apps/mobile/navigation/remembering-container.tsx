@@ -12,8 +12,9 @@ import { useDrafts } from "@/context/drafts"
 import { useLanguage } from "@/context/language"
 import { usePalette } from "@/hooks/use-palette"
 import { type Palette, PALETTES } from "@/lib/theme"
+import { links } from "@/navigation/links"
 
-const DRAFT_NAME = "navigation"
+export const PLACE_DRAFT = "navigation"
 
 /** Names and params only. The navigators rebuild the rest, and drop screens that are no longer theirs. */
 const placeSchema: z.ZodType<InitialState> = z.object({
@@ -35,7 +36,7 @@ function navigatorTheme(palette: Palette): Theme {
   }
 }
 
-/** Reopens the screens that were open before a reload or a kill. */
+/** Reopens the screens that were open before a reload or a kill, in preference to a link. */
 export function RememberingContainer({ children }: { children: ReactNode }) {
   const { t } = useTranslation()
   const { direction } = useLanguage()
@@ -45,7 +46,7 @@ export function RememberingContainer({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     void drafts
-      .read(DRAFT_NAME)
+      .read(PLACE_DRAFT)
       .then((kept) => setStart({ place: placeSchema.safeParse(kept).data }))
   }, [drafts])
 
@@ -55,9 +56,10 @@ export function RememberingContainer({ children }: { children: ReactNode }) {
       direction={direction}
       theme={navigatorTheme(palette)}
       documentTitle={{ formatter: () => t("common.appName") }}
+      linking={links}
       initialState={start.place}
       onReady={SplashScreen.hide}
-      onStateChange={(state) => state && drafts.keep(DRAFT_NAME, placeSchema.parse(state))}
+      onStateChange={(state) => state && drafts.keep(PLACE_DRAFT, placeSchema.parse(state))}
     >
       {children}
     </NavigationContainer>

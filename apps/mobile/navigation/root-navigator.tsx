@@ -1,10 +1,41 @@
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { CrashBoundary } from "@/components/shell/crash-boundary"
 import { DeadEnd } from "@/components/shell/dead-end"
+import { DirectedView } from "@/components/ui/directed-view"
+import { ToastHost } from "@/components/ui/toast"
+import { useDrafts } from "@/context/drafts"
+import { useServices } from "@/context/services"
 import { useAccount, useSession } from "@/context/session"
 import { AccountStack } from "@/navigation/account-stack"
 import { MainDrawer } from "@/navigation/main-drawer"
-import { RememberingContainer } from "@/navigation/remembering-container"
+import { PLACE_DRAFT, RememberingContainer } from "@/navigation/remembering-container"
 
 export function RootNavigator() {
+  const { crashes } = useServices()
+  const drafts = useDrafts()
+  const { left, right } = useSafeAreaInsets()
+
+  function handleCrash(code: string) {
+    crashes.reportError(code)
+    // Or every launch would reopen the screen that crashes.
+    drafts.forget(PLACE_DRAFT)
+  }
+
+  return (
+    // The same on both sides, since a mirrored phone swaps left and right but its notch stays put.
+    <DirectedView
+      className="flex-1 overflow-hidden"
+      style={{ marginHorizontal: Math.max(left, right) }}
+    >
+      <CrashBoundary onCrash={handleCrash}>
+        <SessionScreens />
+      </CrashBoundary>
+      <ToastHost />
+    </DirectedView>
+  )
+}
+
+function SessionScreens() {
   const session = useSession()
   const account = useAccount()
 

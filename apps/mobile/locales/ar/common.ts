@@ -67,7 +67,10 @@ export const common: ArabicFor<typeof english> = {
   crashed: {
     title: "حدث خطأ غير متوقع",
     message: "عملك المحفوظ باقٍ على هذا الجهاز.",
-    action: "إعادة فتح جولة",
+  },
+  unreadable: {
+    title: "تعذّر فتح عملك المحفوظ",
+    message: "لم يُحذف شيء. أعد المحاولة أو أعد تشغيل الجهاز.",
   },
   roles: {
     inspector: "مفتش الجودة",

@@ -1,4 +1,28 @@
 import type { ArabicFor } from "@/locales/arabic-for"
 import type { settings as english } from "@/locales/en/settings"
 
-export const settings: ArabicFor<typeof english> = {}
+export const settings: ArabicFor<typeof english> = {
+  language: "اللغة",
+  account: "الحساب",
+  name: "الاسم",
+  role: "الدور",
+  organization: "المنشأة",
+  signOut: {
+    action: "تسجيل الخروج",
+    title: "تسجيل الخروج؟",
+    message: "ستحتاج إلى اتصال بالإنترنت لتسجيل الدخول مجددًا.",
+    unsentTitle: "الخروج قبل اكتمال المزامنة؟",
+    unsent_zero:
+      "لم يصل إلى الخادم {{count}} سجل. يبقى عملك على هذا الجهاز، ولن يُرسل حتى تسجّل الدخول منه مجددًا.",
+    unsent_one:
+      "لم يصل إلى الخادم سجل واحد. يبقى عملك على هذا الجهاز، ولن يُرسل حتى تسجّل الدخول منه مجددًا.",
+    unsent_two:
+      "لم يصل إلى الخادم سجلان. يبقى عملك على هذا الجهاز، ولن يُرسل حتى تسجّل الدخول منه مجددًا.",
+    unsent_few:
+      "لم يصل إلى الخادم {{count}} سجلات. يبقى عملك على هذا الجهاز، ولن يُرسل حتى تسجّل الدخول منه مجددًا.",
+    unsent_many:
+      "لم يصل إلى الخادم {{count}} سجلًا. يبقى عملك على هذا الجهاز، ولن يُرسل حتى تسجّل الدخول منه مجددًا.",
+    unsent_other:
+      "لم يصل إلى الخادم {{count}} سجل. يبقى عملك على هذا الجهاز، ولن يُرسل حتى تسجّل الدخول منه مجددًا.",
+  },
+}

@@ -14,7 +14,6 @@ export const sync: ArabicFor<typeof english> = {
     syncNow: "مزامنة الآن",
     sending: "جارٍ الإرسال",
     empty: "تمت مزامنة كل أعمالك",
-    emptyDetail: "لا يوجد على هذا الجهاز ما ينتظر الإرسال.",
     offline: "لا يوجد اتصال. عملك محفوظ على هذا الجهاز، وسيُرسل فور عودة الاتصال.",
     visitTo: "زيارة {{branch}}",
     photos_zero: "الصور المرفوعة: {{sent}} من {{count}}",

@@ -64,7 +64,10 @@ export const common = {
   crashed: {
     title: "Something went wrong",
     message: "Your saved work is safe on this device.",
-    action: "Reopen Jawla",
+  },
+  unreadable: {
+    title: "Your saved work could not be opened",
+    message: "Nothing has been deleted. Try again, or restart the device.",
   },
   roles: {
     inspector: "Quality inspector",

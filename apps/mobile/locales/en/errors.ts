@@ -3,6 +3,7 @@ export const errors = {
   unauthenticated: "Sign in again to continue.",
   wrong_credentials: "The e-mail address or the password is wrong.",
   wrong_code: "The code is wrong or has expired. Check it, or ask for a new one.",
+  account_deactivated: "Your account is deactivated. Ask operations to reactivate it.",
   forbidden: "You do not have permission to do this.",
   sign_up_closed:
     "This server does not accept new organizations. Ask your operations team for an invitation.",

@@ -11,7 +11,6 @@ export const sync = {
     syncNow: "Sync now",
     sending: "Sending",
     empty: "Everything is synced",
-    emptyDetail: "The server has all of your work.",
     offline:
       "You are offline. Your work is saved on this device, and is sent as soon as you are connected.",
     visitTo: "Visit to {{branch}}",
