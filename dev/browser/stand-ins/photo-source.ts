@@ -5,12 +5,18 @@ import type { PhotoPick, PhotoSource } from "@/services/device/photo-source"
 const fromFileDialog = (pick: PhotoPick): PhotoPick =>
   pick.outcome === "denied" ? { outcome: "not_an_image" } : pick
 
+// The picker always says that the camera is granted here.
+async function cameraDenial() {
+  const { state } = await navigator.permissions.query({ name: "camera" })
+  return state === "denied" ? { canAskAgain: false } : null
+}
+
 export const browserPhotoSource: PhotoSource = {
   ...expoPhotoSource,
+  cameraDenial,
   async takePhoto() {
-    // The picker always says that the camera is granted here.
-    const { state } = await navigator.permissions.query({ name: "camera" })
-    if (state === "denied") return { outcome: "denied", canAskAgain: false }
+    const denial = await cameraDenial()
+    if (denial) return { outcome: "denied", ...denial }
     return fromFileDialog(await expoPhotoSource.takePhoto())
   },
   pickFromGallery: async (limit) => fromFileDialog(await expoPhotoSource.pickFromGallery(limit)),

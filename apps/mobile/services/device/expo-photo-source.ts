@@ -10,6 +10,10 @@ function toPick({ assets }: ImagePicker.ImagePickerResult): PhotoPick {
 }
 
 export const expoPhotoSource: PhotoSource = {
+  async cameraDenial() {
+    const { status, canAskAgain } = await ImagePicker.getCameraPermissionsAsync()
+    return status === ImagePicker.PermissionStatus.DENIED ? { canAskAgain } : null
+  },
   async takePhoto() {
     const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync()
     if (!granted) return { outcome: "denied", canAskAgain }

@@ -13,6 +13,8 @@ export interface CompressedPhoto {
 }
 
 export interface PhotoSource {
+  /** Asks the user nothing. Null when the camera is granted, or was never asked for. */
+  cameraDenial(): Promise<{ canAskAgain: boolean } | null>
   takePhoto(): Promise<PhotoPick>
   /** Some pickers ignore the limit, so the caller still counts. */
   pickFromGallery(limit: number): Promise<PhotoPick>
