@@ -2,19 +2,10 @@ import { createContext, type ReactNode, use, useEffect, useState } from "react"
 import { AppState } from "react-native"
 import { useServices } from "@/context/services"
 import { useSession } from "@/context/session"
-import { createDraftKeeper, type DraftKeeper, type DraftStore } from "@/lib/draft-keeper"
-import type { KeyValueStore } from "@/services/device/key-value-store"
+import { createDraftKeeper, type DraftKeeper } from "@/lib/draft-keeper"
+import { signedOutDrafts } from "@/services/signed-out-drafts"
 
 const DraftsContext = createContext<DraftKeeper | null>(null)
-
-function signedOutDrafts(storage: KeyValueStore): DraftStore {
-  const key = (name: string) => `signed-out/${name}`
-  return {
-    read: async (name) => JSON.parse((await storage.getItem(key(name))) ?? "null"),
-    write: (name, value) => storage.setItem(key(name), JSON.stringify(value)),
-    remove: (name) => storage.removeItem(key(name)),
-  }
-}
 
 /** Half-filled forms and the open screens, kept per user so that a reload or a kill loses neither. */
 export function DraftsProvider({ children }: { children: ReactNode }) {
@@ -30,6 +21,14 @@ export function DraftsProvider({ children }: { children: ReactNode }) {
     const subscription = AppState.addEventListener("change", keeper.flushQuietly)
     return () => subscription.remove()
   }, [keeper])
+
+  // The next person at a shared tablet starts from a blank sign-in.
+  useEffect(() => {
+    if (owned)
+      signedOutDrafts(storage)
+        .clear()
+        .catch(() => {})
+  }, [owned, storage])
 
   return <DraftsContext value={keeper}>{children}</DraftsContext>
 }

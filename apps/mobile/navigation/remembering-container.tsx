@@ -48,6 +48,8 @@ export function RememberingContainer({ children }: { children: ReactNode }) {
     void drafts
       .read(PLACE_DRAFT)
       .then((kept) => setStart({ place: placeSchema.safeParse(kept).data }))
+    // Runs on a sign-out, after which the app starts afresh, and never on a kill.
+    return () => drafts.forget(PLACE_DRAFT)
   }, [drafts])
 
   if (!start) return null

@@ -24,7 +24,7 @@ export function SyncFailure({ id, children, className }: SyncFailureProps) {
   return (
     <Notice
       tone="danger"
-      message={`${t(`errors.${code}`)}\n${t(`sync.remedies.${remedy}`)}`}
+      message={[t(`errors.${code}`), t(`sync.remedies.${remedy}`)].join("\n")}
       className={className}
     >
       <DiscardUnsent row={row} />
