@@ -1,4 +1,33 @@
 import type { ArabicFor } from "@/locales/arabic-for"
 import type { actionItems as english } from "@/locales/en/action-items"
 
-export const actionItems: ArabicFor<typeof english> = {}
+export const actionItems: ArabicFor<typeof english> = {
+  title: "إجراء تصحيحي",
+  new: "إجراء تصحيحي جديد",
+  edit: "تعديل الإجراء التصحيحي",
+  raise: "إضافة إجراء تصحيحي",
+  raised: "أُضيف الإجراء التصحيحي",
+  scope: "نطاق الإجراءات",
+  scopes: { mine: "إجراءاتي", branch: "الفرع", all: "الكل", to_verify: "للتحقق" },
+  dueFilters: { overdue: "متأخر", today: "اليوم", week: "خلال ٧ أيام", month: "خلال ٣٠ يومًا" },
+  empty: {
+    mine: {
+      title: "لا توجد إجراءات مسندة إليك",
+      message: "تظهر هنا الإجراءات التصحيحية المطلوب منك تنفيذها.",
+    },
+    branch: {
+      title: "لا توجد إجراءات في فروعك",
+      message: "أضف إجراءً تصحيحيًا متى وجدت ما يحتاج إلى معالجة.",
+    },
+    all: {
+      title: "لا توجد إجراءات تصحيحية بعد",
+      message: "أضف إجراءً من مخالفة في زيارة، أو إجراءً مستقلًا.",
+    },
+    to_verify: {
+      title: "لا شيء بانتظار التحقق",
+      message: "تظهر هنا الإجراءات بعد إنجازها لتتحقق منها.",
+    },
+  },
+  finding: "المخالفة",
+  openVisit: "عرض الزيارة",
+}

@@ -1,4 +1,49 @@
 import type { ArabicFor } from "@/locales/arabic-for"
 import type { photos as english } from "@/locales/en/photos"
 
-export const photos: ArabicFor<typeof english> = {}
+export const photos: ArabicFor<typeof english> = {
+  title: "الصور",
+  add: "إضافة صورة",
+  takePhoto: "التقاط صورة",
+  fromGallery: "اختيار من المعرض",
+  room_zero: "لا يمكنك إضافة صور أخرى.",
+  room_one: "يمكنك إضافة صورة واحدة أخرى.",
+  room_two: "يمكنك إضافة صورتين أخريين.",
+  room_few: "يمكنك إضافة {{count}} صور كحد أقصى.",
+  room_many: "يمكنك إضافة {{count}} صورة كحد أقصى.",
+  room_other: "يمكنك إضافة {{count}} صورة كحد أقصى.",
+  limit: "الحد الأقصى {{limit}} صور. افتح إحداها وأزلها لتضيف غيرها.",
+  overLimit: "الحد الأقصى {{limit}} صور، فلم تُضف الصور الزائدة.",
+  someNotImages: "استُبعدت الملفات التي ليست صورًا.",
+  cameraDenied:
+    "يحتاج التطبيق إلى الكاميرا لتصوير الأدلة، ولم يُسمح له باستخدامها. يمكنك اختيار الصور من المعرض.",
+  galleryDenied: "لم يُسمح للتطبيق بفتح معرض الصور. امنحه الإذن من إعدادات الجهاز.",
+  bothDenied: "لم يُسمح للتطبيق باستخدام الكاميرا ولا المعرض. امنحه الإذن من إعدادات الجهاز.",
+  openSettings: "فتح إعدادات الجهاز",
+  interrupted: "أُغلق التطبيق قبل حفظ صورتك. التقطها من جديد.",
+  recovered: "حُفظت صورتك الأخيرة",
+  preparing: "جارٍ تجهيز الصورة",
+  position: "الصورة {{number}} من {{total}}",
+  withState: "{{photo}}، {{state}}",
+  states: {
+    local: "بانتظار الرفع",
+    uploading: "جارٍ الرفع",
+    uploaded: "تم الرفع",
+    failed: "تعذّر الرفع",
+    missing: "الملف مفقود",
+  },
+  viewer: "عرض الصور",
+  previous: "الصورة السابقة",
+  next: "الصورة التالية",
+  zoomIn: "تكبير",
+  zoomOut: "تصغير",
+  takenAt: "صورة أُضيفت: {{time}}",
+  unavailable: "ستُحمّل الصورة بدقتها الكاملة عند الاتصال بالخادم.",
+  missing: "تعذّر رفع هذه الصورة لأن ملفها لم يعد موجودًا على الجهاز.",
+  retake: "إعادة الالتقاط",
+  remove: {
+    action: "إزالة الصورة",
+    title: "إزالة هذه الصورة؟",
+    message: "لا يمكن استرجاعها بعد الإزالة.",
+  },
+}

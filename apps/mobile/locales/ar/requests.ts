@@ -1,4 +1,24 @@
 import type { ArabicFor } from "@/locales/arabic-for"
 import type { requests as english } from "@/locales/en/requests"
 
-export const requests: ArabicFor<typeof english> = {}
+export const requests: ArabicFor<typeof english> = {
+  new: "إضافة مهمة أو طلب",
+  type: "النوع",
+  types: { task: "مهمة", maintenance: "صيانة" },
+  titles: { task: "مهمة", maintenance: "طلب صيانة" },
+  edit: { task: "تعديل المهمة", maintenance: "تعديل طلب الصيانة" },
+  raised: { task: "أُضيفت المهمة", maintenance: "أُضيف طلب الصيانة" },
+  category: "الفئة",
+  commonCategories: "فئات شائعة",
+  categories: {
+    refrigeration: "تبريد",
+    airConditioning: "تكييف",
+    electrical: "كهرباء",
+    plumbing: "سباكة",
+    equipment: "معدات",
+  },
+  empty: {
+    title: "لا توجد مهام أو طلبات بعد",
+    message: "أسند مهمة إلى فرع، أو أبلغ عن عطل يحتاج إلى صيانة.",
+  },
+}

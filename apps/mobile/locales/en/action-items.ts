@@ -1,1 +1,30 @@
-export const actionItems = {} as const
+export const actionItems = {
+  title: "Action item",
+  new: "New action item",
+  edit: "Edit action item",
+  raise: "Raise action item",
+  raised: "Action item raised",
+  scope: "Whose action items",
+  scopes: { mine: "Mine", branch: "Branch", all: "All", to_verify: "To verify" },
+  dueFilters: { overdue: "Overdue", today: "Today", week: "Next 7 days", month: "Next 30 days" },
+  empty: {
+    mine: {
+      title: "Nothing is assigned to you",
+      message: "Action items that are yours to fix will appear here.",
+    },
+    branch: {
+      title: "No action items at your branches",
+      message: "Raise one when something needs fixing.",
+    },
+    all: {
+      title: "No action items yet",
+      message: "Raise one from a visit's finding, or on its own.",
+    },
+    to_verify: {
+      title: "Nothing to verify",
+      message: "Items wait here for your check once they are marked as done.",
+    },
+  },
+  finding: "Finding",
+  openVisit: "Open visit",
+} as const

@@ -1,1 +1,56 @@
-export const followUps = {} as const
+export const followUps = {
+  statuses: {
+    open: "Open",
+    in_progress: "In progress",
+    done: "Done",
+    verified: "Verified",
+    reopened: "Reopened",
+    resolved: "Resolved",
+    closed: "Closed",
+  },
+  /** By the status that each leads to. */
+  moves: {
+    open: "Reopen",
+    in_progress: "Start work",
+    done: "Mark as done",
+    verified: "Verify and close",
+    reopened: "Reopen",
+    resolved: "Mark as resolved",
+    closed: "Confirm and close",
+  },
+  verify: {
+    title: "Verify this action item?",
+    message: "Once verified, it is closed and cannot be changed or reopened.",
+  },
+  priorities: { low: "Low", medium: "Medium", high: "High" },
+  highPriority: "High priority",
+  overdue: "Overdue",
+  due: "Due {{date}}",
+  dueToday: "Due today",
+  unassigned: "Unassigned",
+  assign: "Assign",
+  assigned: "Assigned to {{name}}",
+  saved: "Changes saved",
+  fields: {
+    title: "Title",
+    description: "Description",
+    branch: "Branch",
+    assignee: "Assignee",
+    priority: "Priority",
+    dueDate: "Due date",
+    status: "Status",
+  },
+  filters: {
+    outstanding: "Outstanding",
+    noMatches: "Try fewer filters.",
+  },
+  timeline: {
+    title: "Activity",
+    raised: "Raised by {{name}}",
+    moved: "Status changed by {{name}}",
+    unavailable: "Earlier comments will show when the server can be reached.",
+    comment: "Comment",
+    placeholder: "Write a comment",
+    send: "Send",
+  },
+} as const

@@ -1,0 +1,28 @@
+import { type ActionItem, type BranchRequest, isItemOverdue, isRequestOverdue } from "@jawla/domain"
+import { useTranslation } from "react-i18next"
+import { SyncMark } from "@/components/sync/sync-mark"
+import { Badge } from "@/components/ui/badge"
+import { useFormat } from "@/context/format"
+import type { Synced } from "@/services/sync/views/types"
+
+export type FollowUpView = Synced<ActionItem | BranchRequest>
+
+interface FollowUpMarksProps {
+  record: FollowUpView
+}
+
+/** The badges that call for attention. Most records have none. */
+export function FollowUpMarks({ record }: FollowUpMarksProps) {
+  const { t } = useTranslation()
+  const { today } = useFormat()
+  const overdue = "type" in record ? isRequestOverdue(record, today) : isItemOverdue(record, today)
+  return (
+    <>
+      {overdue && <Badge tone="danger" icon="clock" label={t("followUps.overdue")} />}
+      {record.priority === "high" && (
+        <Badge icon="chevrons-up" label={t("followUps.highPriority")} />
+      )}
+      <SyncMark state={record.sync_state} />
+    </>
+  )
+}

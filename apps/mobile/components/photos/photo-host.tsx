@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent } from "react"
+import { useTranslation } from "react-i18next"
+import { addPhoto, forgetPhotoFlows, usePhotoFlows } from "@/components/photos/photo-flows"
+import { PhotoViewer } from "@/components/photos/photo-viewer"
+import { SourceSheet } from "@/components/photos/source-sheet"
+import { toast } from "@/components/ui/toast"
+import { useInterruptedPhoto } from "@/hooks/use-photos"
+
+/** The one source sheet and the one viewer of a signed-in user. */
+export function PhotoHost() {
+  const { t } = useTranslation()
+  const { open, adding, viewing } = usePhotoFlows()
+  const { interrupted, dismiss } = useInterruptedPhoto()
+
+  const reportRecovery = useEffectEvent(() => {
+    toast(t("photos.recovered"))
+    dismiss()
+  })
+
+  useEffect(() => forgetPhotoFlows, [])
+
+  useEffect(() => {
+    if (interrupted?.recovered) reportRecovery()
+    // The owner may be a form. One whose record exists takes a draft photo like any other.
+    else if (interrupted) addPhoto({ owner: interrupted.owner, draft: true, interrupted: true })
+  }, [interrupted])
+
+  return (
+    <>
+      {adding && <SourceSheet open={open === "source"} adding={adding} onClosed={dismiss} />}
+      {viewing && <PhotoViewer open={open === "viewer"} {...viewing} />}
+    </>
+  )
+}
