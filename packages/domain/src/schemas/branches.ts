@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { fault, flag, id, locale, oneOf, shortText, token } from "./fields"
-import { pageQuery, queryFlag } from "./lists"
+import { commaList, pageQuery, queryFlag } from "./lists"
 import { personLabelSchema } from "./users"
 
 /** Travels inside the records that name a branch. */
@@ -64,6 +64,7 @@ export const BRANCH_SORTS = ["name", "lowest_score", "highest_score"] as const
 
 export const branchQuerySchema = pageQuery.extend({
   q: shortText.optional(),
+  ids: commaList(id).optional(),
   active: queryFlag.optional(),
   sort: oneOf(BRANCH_SORTS).default("name"),
   /** The language whose names order the list; by default the caller's own. */

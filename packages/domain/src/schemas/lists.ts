@@ -10,11 +10,15 @@ export const pageQuery = z.object({
 export const queryFlag = oneOf(["true", "false"]).transform((value) => value === "true")
 
 /** A filter that takes one value or several, as in `status=open,reopened`. */
-export function anyOf<const Values extends readonly string[]>(values: Values) {
+export function commaList<Item extends z.ZodType>(item: Item) {
   return z
     .string(fault("invalid"))
     .transform((value): unknown => value.split(","))
-    .pipe(z.array(oneOf(values)))
+    .pipe(z.array(item).max(LIMITS.pageSize.max, fault("too_many", LIMITS.pageSize.max)))
+}
+
+export function anyOf<const Values extends readonly string[]>(values: Values) {
+  return commaList(oneOf(values))
 }
 
 export interface Page<Item> {
