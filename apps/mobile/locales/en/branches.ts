@@ -1,1 +1,79 @@
-export const branches = {} as const
+export const branches = {
+  one: "Branch",
+  add: "Add branch",
+  edit: "Edit branch",
+  search: "Search by name, code or city",
+  sortBy: "Sort by",
+  sorts: {
+    name: "Name",
+    lowest_score: "Lowest score",
+    highest_score: "Highest score",
+  },
+  inactive: "Inactive",
+  noScore: "No score yet",
+  ownScores: "Scores are from your own visits.",
+  latestScore: "Latest score",
+  ownLatestScore: "Score of your latest visit",
+  empty: {
+    title: "No branches yet",
+    operations: "Add your first branch, then schedule a visit to it.",
+    others: "Your branches appear here once operations assign them to you.",
+  },
+  fields: {
+    code: "Branch code",
+    name_ar: "Name in Arabic",
+    name_en: "Name in English",
+    city: "City",
+    manager: "Branch manager",
+  },
+  hints: {
+    code: "Unique in your organization, such as B-01.",
+    manager: "Gets access to this branch, and is suggested for its action items.",
+  },
+  noManager: "Not assigned",
+  saved: "Branch saved",
+  info: "Details",
+  trend: {
+    title: "Score trend",
+    ownTitle: "Score trend of your visits",
+    point: "{{date}}: score {{score}}",
+    empty: "The trend starts with the first completed visit.",
+    range: "Visits shown",
+    latest: "Last {{number}}",
+    all: "All {{number}}",
+  },
+  planned: "Planned visits",
+  history: {
+    title: "Visit history",
+    ownTitle: "Your visits",
+    empty: "No completed visits yet.",
+  },
+  openItems: {
+    title: "Open action items",
+    empty: "No open action items.",
+  },
+  openRequests: {
+    title: "Open tasks & requests",
+    empty: "No open tasks or requests.",
+  },
+  deactivate: {
+    action: "Deactivate branch",
+    title: "Deactivate this branch?",
+    message:
+      "No new visits can be scheduled for it. Its history, planned visits and open work stay, and you can reactivate it.",
+    confirm: "Deactivate",
+    done: "Branch deactivated",
+  },
+  reactivate: {
+    notice: "This branch is inactive, so no new visits can be scheduled for it.",
+    action: "Reactivate branch",
+    done: "Branch reactivated",
+  },
+  picker: {
+    all: "All branches",
+    empty: "No branches to choose from",
+    chosen_one: "{{count}} branch",
+    chosen_other: "{{count}} branches",
+    more: "Show more ({{number}})",
+  },
+} as const
