@@ -6,6 +6,7 @@ import plugin from "tailwindcss/plugin"
 import { FONTS, type Palette, PALETTES, RADII, WIDTHS } from "./lib/theme"
 
 const forBrowser = (process.env.NATIVEWIND_OS ?? "web") === "web"
+const TRANSLUCENT = ["border", "scrim"]
 const IN_RTL_PAGE = ':where(html[dir="rtl"]) &'
 
 function mapValues<Value>(
@@ -18,7 +19,7 @@ function mapValues<Value>(
 }
 
 const px = (size: number) => `${size}px`
-const isOpaque = (hex: string) => hex.length === 7
+const isOpaque = (name: string) => !TRANSLUCENT.includes(name)
 const channels = (hex: string) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16))
 
 /** An opaque colour is kept as its channels, so that a class can thin it: `bg-danger/15`. */
@@ -26,7 +27,7 @@ function variables(palette: Palette) {
   return Object.fromEntries(
     Object.entries(palette).map(([name, hex]) => [
       `--${name}`,
-      isOpaque(hex) ? channels(hex).join(" ") : hex,
+      isOpaque(name) ? channels(hex).join(" ") : hex,
     ]),
   )
 }
@@ -55,8 +56,8 @@ export default {
   theme: {
     colors: {
       transparent: "transparent",
-      ...mapValues(PALETTES.dark, (hex, name) =>
-        isOpaque(hex) ? `rgb(var(--${name}) / <alpha-value>)` : `var(--${name})`,
+      ...mapValues(PALETTES.light, (_hex, name) =>
+        isOpaque(name) ? `rgb(var(--${name}) / <alpha-value>)` : `var(--${name})`,
       ),
     },
     // Space is in pixels and type in rems, so that only type grows with the reader's text size.

@@ -11,8 +11,6 @@ const LATIN = "A-Za-zÀ-ÖØ-öø-ɏ"
 const ARABIC_LETTER = new RegExp(`[${ARABIC}]`)
 const LATIN_OR_DIGIT = new RegExp(`[${LATIN}0-9]`)
 const FIRST_LETTER = new RegExp(`[${ARABIC}${LATIN}]`)
-// Codes and abbreviations (B-01, FIFO) say nothing of the language of their sentence.
-const LATIN_PROSE = /[a-z]/
 
 const PART = `[${LATIN}0-9٠-٩۰-۹]+`
 const SIGN = `(?:(?<![^\\s(:،])[-+−±])?`
@@ -30,7 +28,8 @@ export function textDirection(text: string): Direction {
   let lead = 0
   for (const word of text.split(/\s+/)) {
     if (ARABIC_LETTER.test(word)) lead++
-    else if (LATIN_PROSE.test(word)) lead--
+    // A capitalised word is often a name, and a code (B-01, FIFO) belongs to no language.
+    else if (/[a-z]/.test(word)) lead -= /^[A-Z]/.test(word) ? 0.5 : 1
   }
   return lead >= 0 ? "rtl" : "ltr"
 }
