@@ -1,0 +1,23 @@
+// Each filter is no condition at all when the caller has left it out.
+import { searchForm } from "@jawla/domain"
+import { and, eq, gte, inArray, lte, type Placeholder, type SQL, sql } from "drizzle-orm"
+import type { PgColumn } from "drizzle-orm/pg-core"
+
+export function matches(column: PgColumn, wanted: string | readonly string[] | undefined) {
+  if (wanted === undefined) return undefined
+  return typeof wanted === "string" ? eq(column, wanted) : inArray(column, [...new Set(wanted)])
+}
+
+export function inRange(column: PgColumn, first: string | undefined, last: string | undefined) {
+  return and(gte(column, first).if(first), lte(column, last).if(last))
+}
+
+/** The column holds text in its `searchForm`. Unlike LIKE, this gives `%` and `_` no meaning. */
+export function mentions(column: PgColumn, search: string | undefined) {
+  return search ? sql`strpos(${column}, ${searchForm(search)}) > 0` : undefined
+}
+
+/** One parameter, however many the ids. */
+export function isAmong(column: PgColumn, ids: string[] | Placeholder): SQL {
+  return sql`${column} = any(${sql.param(ids)})`
+}
