@@ -2,6 +2,7 @@ import { openDatabase } from "./db/connection"
 import { applyMigrations } from "./db/migrate"
 import { buildApi } from "./http/api"
 import type { Services } from "./routes/services"
+import { blame } from "./settings"
 
 type ServerOptions = Omit<Services, "db" | "clock"> & Partial<Pick<Services, "clock">>
 
@@ -21,9 +22,9 @@ export async function startServer({
   const { DATABASE_URL, HOST, PORT } = options.settings
   const db = openDatabase(DATABASE_URL)
   try {
-    await applyMigrations(db)
+    await applyMigrations(db).catch(blame("DATABASE_URL"))
     const api = await buildApi({ ...options, db, clock })
-    const url = await api.listen({ host: HOST, port: PORT })
+    const url = await api.listen({ host: HOST, port: PORT }).catch(blame("HOST and PORT"))
     return { url, close: () => api.close().then(() => db.$client.end()) }
   } catch (error) {
     await db.$client.end()

@@ -30,7 +30,7 @@ const settingsSchema = z.object({
   ),
   TRUSTED_PROXIES: commaList(
     z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], mustBe("IP addresses or CIDR ranges")),
-  ).default(["127.0.0.1", "::1"]),
+  ),
   LOG_LEVEL: z
     .enum(["info", "warn", "error", "silent"], mustBe("info, warn, error or silent"))
     .default("info"),
@@ -63,4 +63,12 @@ export function readSettings(environment: Environment): Settings {
 
 export function readDeploymentSettings(environment: Environment) {
   return parse(deploymentSchema, environment)
+}
+
+/** For a setting that is well formed, but fails when it is first used. */
+export function blame(names: string) {
+  return (error: NodeJS.ErrnoException): never => {
+    const reason = error.cause instanceof Error ? error.cause.message : error.message || error.code
+    throw new Error(`${names} cannot be used: ${reason}`, { cause: error })
+  }
 }

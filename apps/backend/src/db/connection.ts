@@ -7,6 +7,7 @@ const CONNECT_TIMEOUT_MS = 10_000
 
 /** The database, or a transaction on it. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>
+type Transaction = Parameters<Parameters<Queryable["transaction"]>[0]>[0]
 export type Database = ReturnType<typeof openDatabase>
 
 /** Like psql, falls back on the system's user. pg alone reads `$USER`, which may be unset. */
@@ -15,6 +16,22 @@ export function withDefaultUser(address: string): string {
   if (url.username || url.searchParams.has("user") || process.env.PGUSER) return address
   url.searchParams.set("user", userInfo().username)
   return url.href
+}
+
+/** drizzle's own keep their connection for good if BEGIN fails, so restarts would drain the pool. */
+function transactionsOn(pool: pg.Pool): Queryable["transaction"] {
+  // A connection keeps one handle, so what is prepared on it serves its later transactions too.
+  const handles = new WeakMap<pg.PoolClient, Transaction>()
+  return async (work, config) => {
+    const connection = await pool.connect()
+    return drizzle(connection)
+      .transaction((fresh) => {
+        const handle = handles.get(connection) ?? fresh
+        handles.set(connection, handle)
+        return work(handle)
+      }, config)
+      .finally(() => connection.release())
+  }
 }
 
 export function openDatabase(address: string) {
@@ -26,5 +43,8 @@ export function openDatabase(address: string) {
   // An unheard error ends the process. The query that meets a lost connection reports it.
   pool.on("error", () => {})
   pool.on("connect", (client) => client.on("error", () => {}))
-  return drizzle(pool)
+
+  const db = drizzle(pool)
+  db.transaction = transactionsOn(pool)
+  return db
 }

@@ -10,7 +10,7 @@ export function requireCallers(
   app.decorateRequest("caller")
   app.addHook("onRequest", async (request) => {
     const { access } = request.routeOptions.config
-    if (access === "public") return
+    if (access === "public" || request.is404) return
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]
     const caller = token && (await callerOf(token))
     if (!caller) throw new Problem("unauthenticated")

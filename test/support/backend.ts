@@ -2,12 +2,13 @@ import { randomBytes } from "node:crypto"
 import { mkdtemp, rm } from "node:fs/promises"
 import { tmpdir } from "node:os"
 import { join } from "node:path"
-import { startServer } from "../../../apps/backend/src/app"
-import { createSmtpMailer } from "../../../apps/backend/src/mail/smtp-mailer"
-import { createFolderPhotoStore } from "../../../apps/backend/src/media/photo-store"
-import { readSettings } from "../../../apps/backend/src/settings"
+import { startServer } from "../../apps/backend/src/app"
+import { createSmtpMailer } from "../../apps/backend/src/mail/smtp-mailer"
+import { createFolderPhotoStore } from "../../apps/backend/src/media/photo-store"
+import { readSettings } from "../../apps/backend/src/settings"
 import { createDatabase } from "./database"
 import { startInbox } from "./inbox"
+import { overHttp } from "./target"
 
 /** An empty database, a mail server and a photo folder, with the settings that name them. */
 export async function createSurroundings(settings = {}) {
@@ -37,18 +38,27 @@ export async function createSurroundings(settings = {}) {
   }
 }
 
-/** The real backend in this process, empty, on a free port. `services` replace its own. */
-export async function startBackend({ settings = {}, ...services } = {}) {
-  const surroundings = await createSurroundings(settings)
-  const { env } = surroundings
-  const server = await startServer({
+/** The real server in this process. `services` replace its own. */
+export function startServerIn(env, services = {}) {
+  return startServer({
     settings: readSettings(env),
     mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
     photos: createFolderPhotoStore(env.PHOTO_DIR),
     ...services,
-  }).catch(async (error) => {
+  })
+}
+
+/** An empty backend on a free port, with surroundings of its own. */
+export async function startBackend({ settings = {}, ...services } = {}) {
+  const surroundings = await createSurroundings(settings)
+  const server = await startServerIn(surroundings.env, services).catch(async (error) => {
     await surroundings.close()
     throw error
   })
-  return { ...surroundings, url: server.url, close: () => server.close().then(surroundings.close) }
+  return {
+    ...surroundings,
+    ...overHttp(server.url, surroundings.inbox.nextCode),
+    url: server.url,
+    close: () => server.close().then(surroundings.close),
+  }
 }
