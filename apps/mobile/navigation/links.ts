@@ -11,12 +11,14 @@ const withStatusList = (path: string) => ({
 export const links: LinkingOptions<Routes & { Main: NavigatorScreenParams<Routes> }> = {
   prefixes: ["jawla://"],
   config: {
+    initialRouteName: "SignIn",
     screens: {
       SignIn: "sign-in",
       AskForCode: "code/:purpose",
       SetPassword: "password/:purpose",
       CreateOrganization: "organization",
       Main: {
+        initialRouteName: "Home",
         screens: {
           Home: "home",
           Settings: "settings",

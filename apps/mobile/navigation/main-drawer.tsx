@@ -2,6 +2,7 @@ import { createDrawerNavigator } from "@react-navigation/drawer"
 import { getFocusedRouteNameFromRoute, type Route } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { Platform } from "react-native"
+import { PhotoHost } from "@/components/photos/photo-host"
 import { FormatContext } from "@/context/format"
 import { useLanguage } from "@/context/language"
 import { useProfile } from "@/context/session"
@@ -55,6 +56,7 @@ export function MainDrawer() {
       >
         <Drawer.Screen name="Main" component={MainStack} />
       </Drawer.Navigator>
+      <PhotoHost />
     </FormatContext>
   )
 }

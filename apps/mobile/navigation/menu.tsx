@@ -35,7 +35,8 @@ export function Menu({ form, state, navigation }: MenuProps) {
   const { top, bottom } = useSafeAreaInsets()
   const shut = useDrawerStatus() === "closed" && form === "sliding"
   const stack = state.routes[0]?.state
-  const current = stack?.routes[0]?.name ?? "Home"
+  const areasOpen = stack?.routes.filter((route) => AREAS.some(({ name }) => name === route.name))
+  const current = areasOpen?.at(-1)?.name ?? "Home"
   const Entry = form === "rail" ? RailEntry : DrawerEntry
 
   function open(name: string) {

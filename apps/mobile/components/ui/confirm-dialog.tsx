@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button"
 import { Overlay, type OverlayProps } from "@/components/ui/overlay"
 import { Text } from "@/components/ui/text"
 
-interface ConfirmDialogProps extends Pick<OverlayProps, "open" | "title" | "onClose"> {
+interface ConfirmDialogProps extends Omit<OverlayProps, "children"> {
   /** Says what will happen, or what will go. */
   message: string
   confirmLabel: string
