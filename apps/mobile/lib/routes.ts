@@ -35,16 +35,18 @@ export type Routes = {
   ActionItems: List<{
     scope: "mine" | "branch" | "all" | "to_verify"
     status: ActionItemStatus[]
+    due: "overdue" | "today" | "week" | "month"
     branchId: string
   }>
   ActionItem: { id: string }
+  /** With `late`, the item takes over the work that came too late for that criterion. */
   ActionItemForm:
-    | { id?: string; branchId?: string; visitId?: string; criterionId?: string }
+    | { id?: string; branchId?: string; visitId?: string; criterionId?: string; late?: boolean }
     | undefined
 
   Requests: List<{ type: BranchRequest["type"]; status: RequestStatus[]; branchId: string }>
   Request: { id: string }
-  RequestForm: { id?: string; branchId?: string } | undefined
+  RequestForm: { id?: string; branchId?: string; type?: BranchRequest["type"] } | undefined
 
   Branches: List<{ sort: BranchQuery["sort"] }>
   Branch: { id: string }

@@ -1,5 +1,5 @@
-import type { LinkingOptions, NavigatorScreenParams } from "@react-navigation/native"
-import type { Routes } from "@/lib/routes"
+import type { LinkingOptions } from "@react-navigation/native"
+import type { RootRoutes } from "@/navigation/stack"
 
 const withStatusList = (path: string) => ({
   path,
@@ -8,7 +8,7 @@ const withStatusList = (path: string) => ({
 })
 
 /** Every screen has an address, such as `jawla://visits/<id>`. */
-export const links: LinkingOptions<Routes & { Main: NavigatorScreenParams<Routes> }> = {
+export const links: LinkingOptions<RootRoutes> = {
   prefixes: ["jawla://"],
   config: {
     initialRouteName: "SignIn",

@@ -1,6 +1,5 @@
 import { canAdminister } from "@jawla/domain"
 import { type DrawerContentComponentProps, useDrawerStatus } from "@react-navigation/drawer"
-import { CommonActions } from "@react-navigation/native"
 import { useTranslation } from "react-i18next"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/text"
 import { useProfile } from "@/context/session"
 import { cn } from "@/lib/cn"
 import { DrawerEntry, RailEntry } from "@/navigation/menu-entry"
+import { navigationRoot } from "@/navigation/stack"
 
 const everyone = () => true
 
@@ -41,7 +41,7 @@ export function Menu({ form, state, navigation }: MenuProps) {
 
   function open(name: string) {
     navigation.closeDrawer()
-    navigation.dispatch({ ...CommonActions.reset({ routes: [{ name }] }), target: stack?.key })
+    navigationRoot.reset({ routes: [{ name }] })
   }
 
   return (

@@ -13,6 +13,7 @@ import { useLanguage } from "@/context/language"
 import { usePalette } from "@/hooks/use-palette"
 import { type Palette, PALETTES } from "@/lib/theme"
 import { links } from "@/navigation/links"
+import { navigationRoot } from "@/navigation/stack"
 
 export const PLACE_DRAFT = "navigation"
 
@@ -55,6 +56,7 @@ export function RememberingContainer({ children }: { children: ReactNode }) {
   if (!start) return null
   return (
     <NavigationContainer
+      ref={navigationRoot}
       direction={direction}
       theme={navigatorTheme(palette)}
       documentTitle={{ formatter: () => t("common.appName") }}

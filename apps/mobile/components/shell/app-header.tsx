@@ -6,6 +6,7 @@ import { Header } from "@/components/ui/header"
 import { IconButton } from "@/components/ui/icon-button"
 import { DetailPaneContext } from "@/components/ui/list-detail"
 import { useStack } from "@/hooks/use-stack"
+import { useSystemBack } from "@/hooks/use-system-back"
 import { useWidthClass } from "@/hooks/use-width-class"
 
 interface AppHeaderProps {
@@ -37,9 +38,11 @@ export function AppHeader({ title, subtitle, actions }: AppHeaderProps) {
 function WayOut({ closePane }: { closePane?: (() => void) | null }) {
   const { t } = useTranslation()
   const stack = useStack()
-  const { key } = useRoute()
+  const { key, name } = useRoute()
   const isFirst = useNavigationState((state) => state.routes[0]?.key === key)
   const menuIsHidden = useWidthClass() === "compact"
+  // Android's Back passes through Home before it leaves the app.
+  useSystemBack(isFirst && name !== "Home" && !closePane ? () => stack.replace("Home") : null)
 
   if (closePane || !isFirst) {
     return (
