@@ -1,0 +1,16 @@
+import { createSurroundings } from "../../support/backend"
+import { serveWebBundle } from "./web-bundle"
+
+/** What a whole run shares. Workers are told of it through the environment. */
+export default async function globalSetup() {
+  const bundle = process.env.JAWLA_APP_URL ? null : await serveWebBundle()
+  process.env.JAWLA_APP_URL ||= bundle?.url
+
+  const forSample = await createSurroundings({ ALLOWED_ORIGINS: process.env.JAWLA_APP_URL })
+  process.env.JAWLA_SAMPLE_SETTINGS = JSON.stringify(forSample.env)
+
+  return async () => {
+    await forSample.close()
+    await bundle?.close()
+  }
+}

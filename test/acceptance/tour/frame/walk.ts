@@ -1,0 +1,40 @@
+import { basename } from "node:path"
+import { LOCALES, type Role } from "@jawla/domain"
+import { TEST_LOGINS } from "../../../../dev/sample/content/people"
+import type { Sample } from "../../../../dev/sample/load"
+import type { App } from "../../support/app"
+import { type Size, SIZES } from "../../support/device"
+import { expect, test } from "../../support/test"
+import { readSharedSample, serveSampleCopy } from "./sample"
+import { watchStops } from "./stop"
+
+interface Walker {
+  app: App
+  t: App["t"]
+  sample: Sample
+  stop(name: string): Promise<void>
+}
+
+const tour = test.extend({
+  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  apiUrl: async ({}, provide) => {
+    const backend = await serveSampleCopy()
+    await provide(backend.url)
+    await backend.close()
+  },
+})
+
+/** Takes the same steps through the sample chain in each language and at each size. */
+export function walk(title: string, role: Role | null, steps: (walker: Walker) => Promise<void>) {
+  for (const locale of LOCALES) {
+    for (const size of Object.keys(SIZES) as Size[]) {
+      tour(`${title}, ${locale} ${size}`, async ({ launch }, { titlePath: [file = ""] }) => {
+        const { sample, password } = await readSharedSample()
+        const app = await launch({ locale, size })
+        const { stop, faults } = watchStops(app, basename(file, ".tour.ts"))
+        if (role) await app.signIn({ email: TEST_LOGINS[role], password })
+        await steps({ app, t: app.t, sample, stop }).finally(() => expect.soft(faults).toEqual([]))
+      })
+    }
+  }
+}
