@@ -109,6 +109,7 @@ CREATE TABLE "action_items" (
 	"visit_id" uuid,
 	"criterion_id" uuid,
 	"criterion_key" uuid,
+	"answer_id" uuid,
 	"assignee_id" uuid NOT NULL,
 	"due_date" date NOT NULL,
 	"status" "action_item_status" DEFAULT 'open' NOT NULL,

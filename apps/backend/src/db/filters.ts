@@ -3,9 +3,12 @@ import { searchForm } from "@jawla/domain"
 import { and, eq, gte, inArray, lte, type Placeholder, type SQL, sql } from "drizzle-orm"
 import type { PgColumn } from "drizzle-orm/pg-core"
 
-export function matches(column: PgColumn, wanted: string | readonly string[] | undefined) {
+export function matches(
+  column: PgColumn,
+  wanted: string | boolean | readonly string[] | undefined,
+) {
   if (wanted === undefined) return undefined
-  return typeof wanted === "string" ? eq(column, wanted) : inArray(column, [...new Set(wanted)])
+  return typeof wanted === "object" ? inArray(column, [...new Set(wanted)]) : eq(column, wanted)
 }
 
 export function inRange(column: PgColumn, first: string | undefined, last: string | undefined) {

@@ -1,10 +1,18 @@
 // PostgreSQL builds each reply as JSON, with its labels and children nested in it. One statement
 // then reads a whole record from one snapshot, and a list looks up labels for its page alone.
-import { Column, type GetColumnData, is, type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import {
+  Column,
+  type GetColumnData,
+  getTableColumns,
+  is,
+  type SQL,
+  sql,
+  type SQLWrapper,
+} from "drizzle-orm"
 import { type PgColumn, type PgTable, QueryBuilder } from "drizzle-orm/pg-core"
 
 type Field = PgColumn | SQL
-type ValueOf<Of> = Of extends PgColumn
+export type ValueOf<Of> = Of extends PgColumn
   ? GetColumnData<Of>
   : Of extends SQL<infer Value>
     ? Value
@@ -37,6 +45,16 @@ function asJson(field: Field): SQLWrapper {
     : field
 }
 
+/** The table's columns that the reply's schema names. The others stay on the server. */
+export function columnsIn<Table extends PgTable, Shape extends object>(
+  schema: { shape: Shape },
+  table: Table,
+) {
+  const columns = getTableColumns(table)
+  const named = Object.entries(columns).filter(([name]) => name in schema.shape)
+  return Object.fromEntries(named) as Pick<typeof columns, keyof Shape & keyof typeof columns>
+}
+
 export function jsonObject<Fields extends Record<string, Field>>(fields: Fields) {
   const pairs = Object.entries(fields).map(
     ([name, field]) => sql`'${sql.raw(name)}', ${asJson(field)}`,
@@ -62,7 +80,7 @@ export function many<Of extends Field>(value: Of, rows: Rows): SQL<ValueOf<Of>[]
 }
 
 export function countOf(rows: Rows): SQL<number> {
-  return sql`(select count(*) from (${select(sql`1`, rows)}) as counted)`
+  return sql`(select count(*) from (${select(sql`1`, rows)}) as counted)`.mapWith(Number)
 }
 
 export function anyRow(rows: Rows): SQL<boolean> {

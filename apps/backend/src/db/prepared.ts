@@ -1,6 +1,6 @@
 // Building and planning a statement costs more than running it, so the busiest are prepared.
 import type { Role } from "@jawla/domain"
-import { sql } from "drizzle-orm"
+import { type SQL, sql } from "drizzle-orm"
 import type { Caller } from "./callers"
 import type { Queryable } from "./connection"
 import type { Viewer } from "./visibility"
@@ -48,4 +48,10 @@ export function preparedByRole<Result>(
       viewer_org_id: caller.org_id,
       viewer_branch_ids: caller.branch_ids,
     })
+}
+
+/** Columns to write, each from the value of its own name. */
+export function placeholders<Name extends string>(...names: Name[]) {
+  const pairs = names.map((name) => [name, sql`${sql.placeholder(name)}`])
+  return Object.fromEntries(pairs) as Record<Name, SQL>
 }

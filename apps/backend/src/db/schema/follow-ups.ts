@@ -56,6 +56,8 @@ export const actionItems = pgTable(
     visit_id: uuid(),
     criterion_id: uuid().references(() => criteria.id),
     criterion_key: uuid(),
+    /** No foreign key, since an item can be raised on a criterion that has no answer yet. */
+    answer_id: uuid(),
     assignee_id: uuid().notNull(),
     due_date: day().notNull(),
     status: actionItemStatus().notNull().default("open"),
