@@ -48,8 +48,8 @@ export function createAccount(device: DeviceServices, adapter?: AxiosAdapter) {
     await saved.end().finally(() => show({ status: "signed_out", ended }))
   }
 
-  async function enter({ profile, clock_offset }: SavedSession) {
-    const clock = createServerClock(device.now, clock_offset)
+  async function enter({ profile, clock: reading }: SavedSession) {
+    const clock = createServerClock(device.now, reading)
     const whileOpen = (change: () => Promise<void>) =>
       inTurn(async () => (openedWorkspace()?.clock === clock ? change() : undefined)).catch(() =>
         device.crashes.reportError("session_not_saved"),
@@ -73,7 +73,7 @@ export function createAccount(device: DeviceServices, adapter?: AxiosAdapter) {
       onProfile: (latest) =>
         whileOpen(() => {
           showProfile(latest)
-          return saved.update({ profile: latest, clock_offset: clock.offset() })
+          return saved.update({ profile: latest, clock: clock.reading() })
         }),
     })
     showProfile(profile)
@@ -86,7 +86,7 @@ export function createAccount(device: DeviceServices, adapter?: AxiosAdapter) {
         const clock = createServerClock(device.now)
         const signedIn = await clock.learnFrom(() => publicApi.post(path, signedInSchema, body))
         if (openedWorkspace()) await leave(false)
-        const started = { profile: signedIn.profile, clock_offset: clock.offset() }
+        const started = { profile: signedIn.profile, clock: clock.reading() }
         await saved.begin(signedIn, started)
         await enter(started)
       })

@@ -1,12 +1,13 @@
 import type { Profile, SignedIn } from "@jawla/domain"
 import { throwStorageFailed } from "@/services/api/app-error"
 import { tokensOf } from "@/services/api/credentials"
+import type { ClockReading } from "@/services/api/server-clock"
 import type { DeviceServices } from "@/services/device/device-services"
 import { openJsonFolder } from "@/services/sync/storage/json-folder"
 
 export interface SavedSession {
   profile: Profile
-  clock_offset: number
+  clock: ClockReading
 }
 
 const FILE_NAME = "session"

@@ -44,7 +44,6 @@ export function createTransport({ baseUrl, adapter, onContact }: TransportOption
   const http = axios.create({ baseURL: baseUrl, adapter, validateStatus: () => true })
 
   return async ({ method, path, schema, params, body, token, signal }) => {
-    const isUpload = body instanceof FormData
     try {
       const reply = await http
         .request({
@@ -52,12 +51,8 @@ export function createTransport({ baseUrl, adapter, onContact }: TransportOption
           url: path,
           params: queryOf(params),
           data: body ?? (method === "POST" ? {} : undefined),
-          headers: {
-            Authorization: token && `Bearer ${token}`,
-            // Outside a browser, axios would label a form as URL-encoded, which Android refuses.
-            ...(isUpload && { "Content-Type": "multipart/form-data" }),
-          },
-          timeout: isUpload ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+          headers: token ? { Authorization: `Bearer ${token}` } : {},
+          timeout: body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
           signal,
         })
         .catch(throwNoReply)

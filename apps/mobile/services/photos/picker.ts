@@ -1,4 +1,5 @@
 import type { PhotoPick } from "@/services/device/photo-source"
+import { subjectOfOwner } from "@/services/sync/state/keys"
 import type { PhotoOwner } from "@/services/sync/state/records"
 import type { SyncContext } from "@/services/sync/sync-context"
 import type { PhotoIntake } from "@/services/sync/views/types"
@@ -55,6 +56,8 @@ export function createPicker(context: SyncContext, intake: Intake) {
     async pick(target: PhotoTarget, from: "camera" | "gallery"): Promise<PhotoIntake> {
       const { room } = intake.holdings(target)
       if (room === 0) return { outcome: "added", added: 0, problem: "too_many_photos" }
+      // A recovered photo needs its item or request on the device, to be shown and named.
+      if (!target.draft) context.copies.keep(subjectOfOwner(target.owner).id)
       return whileNoted(target, async (): Promise<PhotoIntake> => {
         try {
           // With an older note left in the store, a recovered photo would go to the wrong owner.

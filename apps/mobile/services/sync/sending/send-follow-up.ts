@@ -46,7 +46,9 @@ export async function sendFollowUp(context: SyncContext, entry: Change | EntryOf
     superseded.push({ id: detail.id, until: copies.now(), record: copies.record(type, detail.id) })
     confirmFollowUp(context, type, detail)
     updateActionPlan(context, detail)
-    if (entry.kind === "move") copies.put({ kind: "event", event: entry.event })
+    if (entry.kind === "move") {
+      copies.put({ kind: "event", event: { ...entry.event, created_at: context.clock.now() } })
+    }
   }
   queue.remove(entry)
 }

@@ -1,4 +1,5 @@
 import type { RecordStore } from "@/services/sync/storage/record-store"
+import { fitToKey } from "./fit-to-key"
 import { createGrouping } from "./grouping"
 import { keyOf, ofKind, ownerKey, recordKey, subjectOf } from "./keys"
 import type { Copy, PhotoOwner, Subject, SubjectRecords } from "./records"
@@ -38,7 +39,7 @@ export function createCopies(store: RecordStore, signals: Signals) {
     heardAt.set(key, asOf)
     if (JSON.stringify(copy) === JSON.stringify(copies.get(key))) return
     hold(key, copy)
-    if (kept.has(subjectOf(part).id)) store.update(key, { confirmed: copy })
+    if (kept.has(subjectOf(part).id)) store.update(key, { confirmed: copy && fitToKey(copy) })
     signals.announce(part)
   }
 
@@ -76,7 +77,7 @@ export function createCopies(store: RecordStore, signals: Signals) {
       if (kept.has(subjectId)) return
       kept.add(subjectId)
       for (const copy of bySubject.members(subjectId)) {
-        store.update(keyOf(copy), { confirmed: copy })
+        store.update(keyOf(copy), { confirmed: fitToKey(copy) })
       }
     },
 

@@ -26,7 +26,7 @@ export interface LocalData {
 export async function openLocalData(device: DeviceServices, userId: string): Promise<LocalData> {
   const signals = createSignals()
   const photoFiles = await openPhotoFiles(device.files, `${userId}/photos`, signals)
-  const store = await openRecordStore(device, userId, () => signals.emitAfterPaint("save_state"))
+  const store = await openRecordStore(device, userId, () => signals.emit("save_state"))
   const folder = openJsonFolder<StoredRecord>(device.files, `${userId}/unsent`)
   await restoreBackup(store, folder)
 

@@ -42,40 +42,40 @@ function newEvent(context: SyncContext, { type, id }: FollowUpSubject): Timeline
 }
 
 function labelsFor({ directory }: SyncContext, { edits, labels }: Edit): Edit["labels"] {
-  if (edits.assignee_id === undefined) return {}
-  const person = [labels.assignee, ...directory.people()].find(
-    (known) => known?.id === edits.assignee_id,
-  )
+  const id = edits.assignee_id
+  if (!id) return id === null ? { assignee: null } : {}
+  const person = [labels.assignee, ...directory.people()].find((known) => known?.id === id)
+  return { assignee: { id, display_name: person?.display_name ?? "" } }
+}
+
+function merge(parts: Edit[]): Edit {
   return {
-    assignee: edits.assignee_id
-      ? labelOf(person ?? { id: edits.assignee_id, display_name: "" })
-      : null,
+    edits: Object.assign({}, ...parts.map(({ edits }) => edits)),
+    labels: Object.assign({}, ...parts.map(({ labels }) => labels)),
   }
 }
 
-/** Only the fields that changed are sent, so that someone else's edit of another field stays. */
-export async function editFollowUp(context: SyncContext, subject: FollowUpSubject, edit: Edit) {
+/**
+ * Only the fields that changed are sent, so that someone else's edit of another field stays. What
+ * the server has refused is corrected by the edit, and sent again with it.
+ */
+export async function editFollowUp(context: SyncContext, subject: FollowUpSubject, given: Edit) {
   const { queue, device } = context
-  const edits = effectiveEdits(shown(context, subject), edit.edits)
-  const labels = labelsFor(context, { ...edit, edits })
-
+  const edits = effectiveEdits(shown(context, subject), given.edits)
   const creation = queue.find("create", recordKey(subject.id))
-  if (creation?.failure?.refused) {
-    const record = Object.assign({ ...creation.record }, edits, labels)
-    await queue.add({ kind: "create", type: subject.type, record })
-    // Edits made before the refusal would otherwise land on top of the correction.
-    if (ofKind(queue.entriesOf(subject.id), "edit").length === 0) return
-  }
+  const refusedRecord = creation?.failure?.refused && creation.record
+  const replaced = refusedRecord
+    ? ofKind(queue.entriesOf(subject.id), "edit")
+    : refusedChain(context, subject.id, "edit")
+  const edit = merge([...replaced, { edits, labels: labelsFor(context, { ...given, edits }) }])
 
-  const corrected = refusedChain(context, subject.id, "edit")
-  const merged: Edit = { edits: {}, labels: {} }
-  for (const part of [...corrected, { edits, labels }]) {
-    Object.assign(merged.edits, part.edits)
-    Object.assign(merged.labels, part.labels)
+  if (refusedRecord) {
+    const record = Object.assign({ ...refusedRecord }, edit.edits, edit.labels)
+    await queue.add({ kind: "create", type: subject.type, record })
+  } else if (hasEdits(edit.edits)) {
+    await queue.add({ kind: "edit", id: device.newId(), subject, ...edit })
   }
-  if (hasEdits(merged.edits))
-    await queue.add({ kind: "edit", id: device.newId(), subject, ...merged })
-  corrected.forEach(queue.remove)
+  replaced.forEach(queue.remove)
 }
 
 export async function moveFollowUp(

@@ -2,7 +2,7 @@
 import { criteriaOf, findGaps, type Instant, scoreOf } from "@jawla/domain"
 import { AppError } from "@/services/api/app-error"
 import { emptyAnswer, knownAnswers } from "@/services/sync/state/answers"
-import { answerOwner, submitKey } from "@/services/sync/state/keys"
+import { submitKey } from "@/services/sync/state/keys"
 import type { LocalData } from "@/services/sync/state/local-data"
 import type { AnswerOwner } from "@/services/sync/state/records"
 import type { SyncContext } from "@/services/sync/sync-context"
