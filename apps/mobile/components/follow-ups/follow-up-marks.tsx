@@ -1,4 +1,10 @@
-import { type ActionItem, type BranchRequest, isItemOverdue, isRequestOverdue } from "@jawla/domain"
+import {
+  type ActionItem,
+  type BranchRequest,
+  type Day,
+  isItemOverdue,
+  isRequestOverdue,
+} from "@jawla/domain"
 import { useTranslation } from "react-i18next"
 import { SyncMark } from "@/components/sync/sync-mark"
 import { Badge } from "@/components/ui/badge"
@@ -6,6 +12,10 @@ import { useFormat } from "@/context/format"
 import type { Synced } from "@/services/sync/views/types"
 
 export type FollowUpView = Synced<ActionItem | BranchRequest>
+
+export function isOverdue(record: FollowUpView, today: Day): boolean {
+  return "type" in record ? isRequestOverdue(record, today) : isItemOverdue(record, today)
+}
 
 interface FollowUpMarksProps {
   record: FollowUpView
@@ -15,10 +25,11 @@ interface FollowUpMarksProps {
 export function FollowUpMarks({ record }: FollowUpMarksProps) {
   const { t } = useTranslation()
   const { today } = useFormat()
-  const overdue = "type" in record ? isRequestOverdue(record, today) : isItemOverdue(record, today)
   return (
     <>
-      {overdue && <Badge tone="danger" icon="clock" label={t("followUps.overdue")} />}
+      {isOverdue(record, today) && (
+        <Badge tone="danger" icon="clock" label={t("followUps.overdue")} />
+      )}
       {record.priority === "high" && (
         <Badge icon="chevrons-up" label={t("followUps.highPriority")} />
       )}

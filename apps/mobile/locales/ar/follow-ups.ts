@@ -20,6 +20,7 @@ export const followUps: ArabicFor<typeof english> = {
     resolved: "تأكيد المعالجة",
     closed: "التأكيد والإغلاق",
   },
+  moved: "الحالة: {{status}}",
   verify: {
     title: "تأكيد التحقق من الإجراء؟",
     message: "يُغلق الإجراء بعد التحقق، ولا يمكن تعديله أو إعادة فتحه.",
@@ -43,6 +44,7 @@ export const followUps: ArabicFor<typeof english> = {
     status: "الحالة",
   },
   filters: {
+    anyStatus: "كل الحالات",
     outstanding: "غير منجز",
     noMatches: "جرّب تخفيف التصفية.",
   },
@@ -50,9 +52,8 @@ export const followUps: ArabicFor<typeof english> = {
     title: "سجل المتابعة",
     raised: "أُنشئ بواسطة {{name}}",
     moved: "غُيّرت الحالة بواسطة {{name}}",
-    unavailable: "ستظهر التعليقات السابقة عند الاتصال بالخادم.",
-    comment: "التعليق",
-    placeholder: "اكتب تعليقًا",
+    unavailable: "قد لا تظهر بعض التعليقات قبل الاتصال بالخادم.",
+    comment: "إضافة تعليق",
     send: "إرسال",
   },
 }

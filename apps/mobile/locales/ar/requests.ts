@@ -17,8 +17,11 @@ export const requests: ArabicFor<typeof english> = {
     plumbing: "سباكة",
     equipment: "معدات",
   },
+  choose: "اختر مهمة أو طلبًا لعرض التفاصيل",
   empty: {
-    title: "لا توجد مهام أو طلبات بعد",
+    all: "لا توجد مهام أو طلبات بعد",
+    task: "لا توجد مهام بعد",
+    maintenance: "لا توجد طلبات صيانة بعد",
     message: "أسند مهمة إلى فرع، أو أبلغ عن عطل يحتاج إلى صيانة.",
   },
 }

@@ -6,18 +6,26 @@ export const actionItems = {
   raised: "Action item raised",
   scope: "Whose action items",
   scopes: { mine: "Mine", branch: "Branch", all: "All", to_verify: "To verify" },
-  dueFilters: { overdue: "Overdue", today: "Today", week: "Next 7 days", month: "Next 30 days" },
+  choose: "Choose an action item",
+  unverified: "Not yet verified",
+  dueFilters: {
+    any: "Any date",
+    overdue: "Overdue",
+    today: "Due today",
+    week: "Next 7 days",
+    month: "Next 30 days",
+  },
   empty: {
     mine: {
       title: "Nothing is assigned to you",
       message: "Action items that are yours to fix will appear here.",
     },
     branch: {
-      title: "No action items at your branches",
+      title: "Nothing to follow up at your branches",
       message: "Raise one when something needs fixing.",
     },
     all: {
-      title: "No action items yet",
+      title: "No action items to follow up",
       message: "Raise one from a visit's finding, or on its own.",
     },
     to_verify: {

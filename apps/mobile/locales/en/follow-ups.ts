@@ -18,6 +18,7 @@ export const followUps = {
     resolved: "Mark as resolved",
     closed: "Confirm and close",
   },
+  moved: "Status: {{status}}",
   verify: {
     title: "Verify this action item?",
     message: "Once verified, it is closed and cannot be changed or reopened.",
@@ -41,16 +42,16 @@ export const followUps = {
     status: "Status",
   },
   filters: {
-    outstanding: "Outstanding",
+    anyStatus: "Any status",
+    outstanding: "Still to do",
     noMatches: "Try fewer filters.",
   },
   timeline: {
     title: "Activity",
     raised: "Raised by {{name}}",
     moved: "Status changed by {{name}}",
-    unavailable: "Earlier comments will show when the server can be reached.",
-    comment: "Comment",
-    placeholder: "Write a comment",
+    unavailable: "Some comments may be missing until the server can be reached.",
+    comment: "Add a comment",
     send: "Send",
   },
 } as const

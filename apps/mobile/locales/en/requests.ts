@@ -14,8 +14,11 @@ export const requests = {
     plumbing: "Plumbing",
     equipment: "Equipment",
   },
+  choose: "Choose a task or request",
   empty: {
-    title: "No tasks or requests yet",
+    all: "No tasks or requests yet",
+    task: "No tasks yet",
+    maintenance: "No maintenance requests yet",
     message: "Give a branch a task, or report something that needs repair.",
   },
 } as const

@@ -1,10 +1,12 @@
 import { Stack } from "@/navigation/stack"
-import { UnbuiltScreen } from "@/navigation/unbuilt-screen"
+import { ActionItemFormScreen } from "@/screens/action-items/action-item-form-screen"
+import { ActionItemScreen } from "@/screens/action-items/action-item-screen"
+import { ActionItemsScreen } from "@/screens/action-items/action-items-screen"
 
 export const actionItemScreens = (
   <>
-    <Stack.Screen name="ActionItems" component={UnbuiltScreen} />
-    <Stack.Screen name="ActionItem" component={UnbuiltScreen} />
-    <Stack.Screen name="ActionItemForm" component={UnbuiltScreen} />
+    <Stack.Screen name="ActionItems" component={ActionItemsScreen} />
+    <Stack.Screen name="ActionItem" component={ActionItemScreen} />
+    <Stack.Screen name="ActionItemForm" component={ActionItemFormScreen} />
   </>
 )

@@ -1,0 +1,100 @@
+import {
+  type BranchLabel,
+  cutAtWord,
+  LIMITS,
+  type NewActionItem,
+  newActionItemSchema,
+  suggestedDueDate,
+} from "@jawla/domain"
+import { useEffect, useState } from "react"
+import { useWatch } from "react-hook-form"
+import { useTranslation } from "react-i18next"
+import { FindingCard, type FindingView } from "@/components/follow-ups/finding-card"
+import { FollowUpFields } from "@/components/follow-ups/follow-up-fields"
+import { FollowUpForm, type FollowUpLabels, unnamed } from "@/components/follow-ups/follow-up-form"
+import { useFormat } from "@/context/format"
+import { useServices } from "@/context/services"
+import { useActionItemActions } from "@/hooks/use-action-items"
+import { useDraftForm } from "@/hooks/use-draft-form"
+import { useSuggestedAssignee, useSuggestedBranchId } from "@/hooks/use-follow-up-suggestions"
+import { useBranchLabel } from "@/hooks/use-labels"
+import type { VisitView } from "@/services/sync/views/types"
+
+interface NewItemFormProps {
+  branchId?: string
+  visit?: VisitView
+  finding?: FindingView
+  /** The finding never reached its visit, so the item takes over its observation and photos. */
+  fromLateWork?: boolean
+}
+
+/** From a criterion, every field is filled in, so that raising the item takes one tap. */
+export function NewItemForm({ branchId, visit, finding, fromLateWork }: NewItemFormProps) {
+  const { t } = useTranslation()
+  const { today, localized } = useFormat()
+  const { create } = useActionItemActions()
+  const [id] = useState(useServices().newId)
+  const managerOf = useSuggestedAssignee()
+  const firstBranchId = useSuggestedBranchId(visit?.branch_id ?? branchId)
+  const firstBranch = useBranchLabel(firstBranchId, visit?.branch)
+
+  const form = useDraftForm({
+    name: ["action-item-new", visit?.id ?? branchId, finding?.criterion.id]
+      .filter(Boolean)
+      .join("-"),
+    schema: newActionItemSchema,
+    defaultValues: {
+      id,
+      branch_id: firstBranchId,
+      visit_id: visit?.id ?? null,
+      criterion_id: finding?.criterion.id ?? null,
+      title: finding ? cutAtWord(localized(finding.criterion, "text"), LIMITS.titleLength) : "",
+      description: (fromLateWork && finding?.observation) || "",
+      assignee_id: managerOf(firstBranch) ?? "",
+      priority: "medium",
+      due_date: suggestedDueDate("medium", today),
+    },
+  })
+  const { control, getValues, setValue, subscribe } = form
+  const branch = useBranchLabel(useWatch({ control, name: "branch_id" }), visit?.branch)
+
+  // A suggestion follows what it was made from, until the user chooses something else.
+  function suggestAssignee(picked: BranchLabel) {
+    const assigneeId = getValues("assignee_id")
+    if (assigneeId && assigneeId !== managerOf(branch)) return
+    const managerId = managerOf(picked)
+    setValue("assignee_id", managerId ?? "", { shouldValidate: managerId !== undefined })
+  }
+
+  useEffect(() => {
+    let { priority } = getValues()
+    return subscribe({
+      formState: { values: true },
+      callback({ values, name }) {
+        const follows = name === "priority" && values.due_date === suggestedDueDate(priority, today)
+        priority = values.priority
+        if (follows) setValue("due_date", suggestedDueDate(priority, today))
+      },
+    })
+  }, [getValues, setValue, subscribe, today])
+
+  async function save(item: NewActionItem, labels: FollowUpLabels) {
+    if (!labels.assignee) throw unnamed("assignee_id")
+    await create(item, { ...labels, assignee: labels.assignee }, { fromLateWork })
+  }
+
+  return (
+    <FollowUpForm
+      form={form}
+      type="action_item"
+      title={t("actionItems.new")}
+      known={visit}
+      withPhotos={!fromLateWork}
+      savedMessage={t("actionItems.raised")}
+      onSave={save}
+    >
+      {finding && <FindingCard finding={finding} />}
+      <FollowUpFields known={visit} onPickBranch={suggestAssignee} />
+    </FollowUpForm>
+  )
+}
