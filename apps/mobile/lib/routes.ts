@@ -29,7 +29,7 @@ export type Routes = {
   }>
   Visit: { id: string }
   VisitForm: { id?: string; branchId?: string } | undefined
-  Runner: { id: string; criterionId?: string }
+  Runner: { id: string }
   Summary: { id: string }
 
   ActionItems: List<{

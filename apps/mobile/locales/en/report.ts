@@ -1,1 +1,30 @@
-export const report = {} as const
+export const report = {
+  summary: "Visit summary",
+  submit: "Submit visit",
+  submitIsFinal: "Once submitted, its answers and photos cannot be changed.",
+  submitted: "Visit submitted",
+  submittedOffline: "Visit submitted. It will sync when you are connected.",
+  score: "Score",
+  threshold: "Pass threshold {{threshold}}",
+  noScore: "No answer counts towards a score.",
+  previous: "Previous visit: {{score}}, {{date}}",
+  ownPrevious: "Your previous visit: {{score}}, {{date}}",
+  counts: {
+    failed: "Failed",
+    notApplicable: "N/A",
+    photos: "Photos",
+    items: "Action items",
+  },
+  sectionScores: "Section scores",
+  findings: "Failed criteria",
+  noFindings: "No criterion failed.",
+  repeat: "Repeat finding",
+  plan: "Action plan",
+  planProgress: "{{finished}} of {{total}} done, {{verified}} verified",
+  noItems: "No action items were raised.",
+  answers: "All answers",
+  lateWork: {
+    title: "Not in this report",
+    message: "These were entered on this device after the visit was submitted from another.",
+  },
+} as const

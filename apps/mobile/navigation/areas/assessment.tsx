@@ -1,9 +1,10 @@
 import { Stack } from "@/navigation/stack"
-import { UnbuiltScreen } from "@/navigation/unbuilt-screen"
+import { RunnerScreen } from "@/screens/visits/runner-screen"
+import { SummaryScreen } from "@/screens/visits/summary-screen"
 
 export const assessmentScreens = (
   <>
-    <Stack.Screen name="Runner" component={UnbuiltScreen} />
-    <Stack.Screen name="Summary" component={UnbuiltScreen} />
+    <Stack.Screen name="Runner" component={RunnerScreen} />
+    <Stack.Screen name="Summary" component={SummaryScreen} />
   </>
 )

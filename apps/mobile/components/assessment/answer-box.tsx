@@ -1,0 +1,38 @@
+import type { AnswerValue } from "@jawla/domain"
+import * as RadioGroup from "@rn-primitives/radio-group"
+import { cva } from "class-variance-authority"
+import { Text } from "@/components/ui/text"
+
+const boxClasses = cva(
+  "min-h-14 items-center justify-center rounded-control px-1 active:opacity-70",
+  {
+    variants: {
+      fill: { none: "bg-muted", pass: "bg-success", fail: "bg-danger", na: "bg-primary" },
+      stretches: { true: "shrink grow basis-14" },
+    },
+  },
+)
+
+interface AnswerBoxProps {
+  option: string
+  label: string
+  fill: AnswerValue | "none"
+  /** Without it, the box takes an equal share of what is left of its line. */
+  width?: number
+  onPress: (option: string) => void
+}
+
+export function AnswerBox({ option, label, fill, width, onPress }: AnswerBoxProps) {
+  return (
+    <RadioGroup.Item
+      value={option}
+      onPress={() => onPress(option)}
+      className={boxClasses({ fill, stretches: width === undefined })}
+      style={{ width }}
+    >
+      <Text variant="strong" tone={fill === "none" ? "default" : "inverse"} className="text-center">
+        {label}
+      </Text>
+    </RadioGroup.Item>
+  )
+}
