@@ -1,11 +1,11 @@
 import { zodResolver } from "@hookform/resolvers/zod"
 import { useEffect, useRef } from "react"
 import { type DefaultValues, type FieldPath, type FieldValues, useForm } from "react-hook-form"
+import { useTranslation } from "react-i18next"
 import type * as z from "zod"
 import { useDrafts } from "@/context/drafts"
 import { haptics } from "@/lib/haptics"
 import { AppError, type ErrorCode, errorCodeOf } from "@/services/api/app-error"
-import { useTranslation } from "react-i18next"
 
 interface DraftFormOptions<Input extends FieldValues, Output> {
   /** Names the draft among this user's: `branch-new`, `branch-<id>`. */
@@ -66,9 +66,11 @@ export function useDraftForm<Input extends FieldValues, Output>({
     }
   }
 
+  const forgetDraft = () => drafts.forget(name)
+
   function markSaved() {
     reset(getValues())
-    drafts.forget(name)
+    forgetDraft()
   }
 
   return {
@@ -89,9 +91,10 @@ export function useDraftForm<Input extends FieldValues, Output>({
       drafts.keep(name, withoutPassword(getValues()))
       drafts.flushQuietly()
     },
+    forgetDraft,
     discard() {
       reset(defaultValues)
-      drafts.forget(name)
+      forgetDraft()
     },
   }
 }

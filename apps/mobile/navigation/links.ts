@@ -11,7 +11,6 @@ const withStatusList = (path: string) => ({
 export const links: LinkingOptions<RootRoutes> = {
   prefixes: ["jawla://"],
   config: {
-    initialRouteName: "SignIn",
     screens: {
       SignIn: "sign-in",
       AskForCode: "code/:purpose",

@@ -1,5 +1,5 @@
 import { type NavigationAction, usePreventRemove } from "@react-navigation/native"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { type FieldValues, useFormState } from "react-hook-form"
 import { DiscardDialog } from "@/components/ui/discard-dialog"
 import type { DraftForm } from "@/hooks/use-draft-form"
@@ -22,7 +22,16 @@ export function DiscardGuard<Values extends FieldValues, Output>({
   const { isDirty } = useFormState({ control: form.control })
   const [wayOut, setWayOut] = useState<NavigationAction | null>(null)
 
-  usePreventRemove(isDirty || alsoDirty, ({ data }) => {
+  const unsaved = isDirty || alsoDirty
+  const { forgetDraft } = form
+
+  // A draft left behind by an unchanged form would one day hide the record's newer values.
+  useEffect(
+    () => (unsaved ? undefined : stack.addListener("beforeRemove", forgetDraft)),
+    [unsaved, stack, forgetDraft],
+  )
+
+  usePreventRemove(unsaved, ({ data }) => {
     if (form.isSaving()) stack.dispatch(data.action)
     else setWayOut(data.action)
   })

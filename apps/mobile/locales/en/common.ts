@@ -53,6 +53,7 @@ export const common = {
     title: "You are offline",
     message: "This is not on your device yet. It will load when you are connected.",
     stale: "Offline. Showing what is saved on this device.",
+    toManage: "Making changes here needs a connection.",
     needsConnection: "Saving this needs a connection. What you type is kept.",
   },
   discard: {
