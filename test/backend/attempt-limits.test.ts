@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from "vitest"
+import { takeTurns } from "../../apps/backend/src/auth/turns"
 import { createSurroundings, startServerIn } from "../support/backend"
 import { randomEmail, randomPassword } from "../support/bodies"
 import { createOrganization } from "../support/organization"
@@ -32,6 +33,10 @@ const signIn = ({ email, password }, from, server?) =>
   post("/auth/sign-in", { email, password }, from, server)
 const guess = ({ email }, from, server?) =>
   signIn({ email, password: randomPassword() }, from, server)
+
+/** Stands for many earlier attempts, each of which would cost a password hash or a mail. */
+const setCount = (key, points) =>
+  surroundings.database.query("update attempts set points = $2 where key = $1", [key, points])
 
 async function tally(length, request) {
   const counts = {}
@@ -71,11 +76,39 @@ test("servers share their counts, and believe no forwarded address unless told t
 test("guesses from many network addresses meet the account's own cap of 60", async () => {
   const user = await newUser()
   await guess(user, OFFICE)
-  // Stands for 57 more guesses, each of which would cost a password hash.
-  await surroundings.database.query("update attempts set points = 58 where key = $1", [
-    `password:${user.email}`,
-  ])
+  await setCount(`password:account:${user.email}`, 58)
   expect(await tally(4, (index) => guess(user, `192.0.2.${index}`))).toEqual({ 401: 2, 429: 2 })
+})
+
+test("one network address gets 300 wrong passwords over all accounts; right ones are free", async () => {
+  const from = "192.0.2.200"
+  const spray = () => guess({ email: randomEmail() }, from)
+  await spray()
+  await setCount(`password:source:${from}`, 298)
+  expect(await tally(3, () => signIn(operations, from))).toEqual({ 200: 3 })
+  expect(await tally(4, spray)).toEqual({ 401: 2, 429: 2 })
+  expect((await signIn(operations, HOME)).status).toBe(200)
+})
+
+test("one network address cannot have codes mailed to endless people", async () => {
+  const from = "192.0.2.201"
+  const signUp = () => post("/auth/sign-up", { email: randomEmail(), locale: "en" }, from)
+  await signUp()
+  await setCount(`mail:source:${from}`, 199)
+  expect(await tally(3, signUp)).toEqual({ 202: 1, 429: 2 })
+})
+
+test("a full line of sign-ins refuses more at once, and holds up no other", async () => {
+  const inTurn = takeTurns()
+  let release
+  const held = new Promise((resolve) => (release = resolve))
+  const waiting = Array.from({ length: 100 }, () => inTurn(OFFICE, () => held))
+
+  await expect(inTurn(OFFICE, async () => "in")).rejects.toMatchObject({ status: 429 })
+  expect(await inTurn(HOME, async () => "in")).toBe("in")
+  release()
+  await Promise.all(waiting)
+  expect(await inTurn(OFFICE, async () => "in")).toBe("in")
 })
 
 test("mails to one address are limited, whether or not it has an account", async () => {

@@ -1,5 +1,6 @@
 import type { Instant } from "@jawla/domain"
 import type { Database } from "../db/connection"
+import { createAttemptLimits } from "./attempt-limits"
 import { createBetterAuth } from "./better-auth"
 import { createCodes } from "./codes"
 import { createPasswords } from "./passwords"
@@ -7,9 +8,10 @@ import { createSessions } from "./sessions"
 
 export async function createAccounts(db: Database, secret: string, clock: () => Instant) {
   const auth = createBetterAuth(db, secret)
+  const limits = createAttemptLimits(db)
   return {
-    codes: createCodes(db, auth),
-    passwords: createPasswords(db, auth),
+    codes: createCodes(auth, limits),
+    passwords: createPasswords(db, auth, limits),
     sessions: await createSessions({ db, auth, secret, clock }),
   }
 }

@@ -2,55 +2,84 @@ import { Problem } from "@jawla/domain"
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible"
 import type { Database } from "../db/connection"
 
-const MINUTE = 60
-const HOUR = 60 * MINUTE
+const QUARTER_HOUR = 15 * 60
+const HOUR = 60 * 60
 const DAY = 24 * HOUR
 
-/**
- * Every count belongs to one e-mail address, so an office that shares a network address never
- * shares a limit. One network address alone cannot reach the overall cap and lock the owner out.
- */
-const ALLOWANCES = {
-  password: {
-    perAddress: { points: 10, duration: 15 * MINUTE },
-    overall: { points: 60, duration: HOUR },
-  },
-  code: { perAddress: { points: 30, duration: DAY }, overall: { points: 100, duration: DAY } },
-  mail: {
-    perAddress: { points: 5, duration: 15 * MINUTE },
-    overall: { points: 30, duration: HOUR },
-  },
-}
-
-/** An e-mail address, and the network address that asks about it. */
 export interface Attempt {
   email: string
-  ip: string
+  /** Who asks: a network address, or an invitation. */
+  source: string
 }
 
-function refuse(error: unknown): never {
-  if (!(error instanceof RateLimiterRes)) throw error
-  throw new Problem("too_many_attempts", { retry_after: Math.ceil(error.msBeforeNext / 1000) })
-}
+type Allowance = [attempts: number, seconds: number]
 
-export function createAttemptLimit(db: Database, kind: keyof typeof ALLOWANCES) {
-  const store = {
-    storeClient: db.$client,
-    storeType: "pool",
-    tableName: "attempts",
-    tableCreated: true,
-    keyPrefix: kind,
+/** `pair` counts one source on one account, and stops it short of locking the owner out. */
+type Allowances = Record<"source" | "pair" | "account", Allowance>
+
+/** Behind a proxy that the settings do not name, everybody seems to come from here. */
+const isThisMachine = (source: string) => /^(::1$|(::ffff:)?127\.)/.test(source)
+
+function createLimit(db: Database, kind: string, allowances: Allowances) {
+  const counter = (scope: keyof Allowances) =>
+    new RateLimiterPostgres({
+      storeClient: db.$client,
+      storeType: "pool",
+      tableName: "attempts",
+      tableCreated: true,
+      keyPrefix: `${kind}:${scope}`,
+      points: allowances[scope][0],
+      duration: allowances[scope][1],
+    })
+  const [bySource, byPair, byAccount] = [counter("source"), counter("pair"), counter("account")]
+
+  const countsOf = ({ email, source }: Attempt) => [
+    ...(isThisMachine(source) ? [] : [{ limiter: bySource, key: source }]),
+    { limiter: byPair, key: `${email} ${source}` },
+    { limiter: byAccount, key: email },
+  ]
+  const giveBack = (counts: ReturnType<typeof countsOf>) =>
+    Promise.all(counts.map(({ limiter, key }) => limiter.reward(key)))
+
+  return {
+    /** Before the outcome is known, so that parallel guesses are all counted. */
+    async spend(attempt: Attempt): Promise<void> {
+      const counts = countsOf(attempt)
+      for (const [index, { limiter, key }] of counts.entries()) {
+        await limiter.consume(key).catch(async (error: unknown) => {
+          if (!(error instanceof RateLimiterRes)) throw error
+          await giveBack(counts.slice(0, index + 1))
+          throw new Problem("too_many_attempts", {
+            retry_after: Math.ceil(error.msBeforeNext / 1000),
+          })
+        })
+      }
+    },
+    /** A success costs nothing, so a whole office can share one network address. */
+    refund: (attempt: Attempt) => giveBack(countsOf(attempt)),
+    unlock: ({ email, source }: Attempt) =>
+      Promise.all([byPair.delete(`${email} ${source}`), byAccount.delete(email)]),
   }
-  const perAddress = new RateLimiterPostgres({ ...store, ...ALLOWANCES[kind].perAddress })
-  const overall = new RateLimiterPostgres({ ...store, ...ALLOWANCES[kind].overall })
-
-  const onBoth =
-    (action: "consume" | "reward" | "delete") =>
-    async ({ email, ip }: Attempt): Promise<void> => {
-      await perAddress[action](`${email} ${ip}`).catch(refuse)
-      await overall[action](email).catch(refuse)
-    }
-
-  // An attempt is spent before its outcome is known, so that parallel guesses are all counted.
-  return { spend: onBoth("consume"), refund: onBoth("reward"), forget: onBoth("delete") }
 }
+
+export function createAttemptLimits(db: Database) {
+  return {
+    passwords: createLimit(db, "password", {
+      source: [300, QUARTER_HOUR],
+      pair: [10, QUARTER_HOUR],
+      account: [60, HOUR],
+    }),
+    codes: createLimit(db, "code", {
+      source: [300, QUARTER_HOUR],
+      pair: [30, DAY],
+      account: [100, DAY],
+    }),
+    mails: createLimit(db, "mail", {
+      source: [200, HOUR],
+      pair: [5, QUARTER_HOUR],
+      account: [30, HOUR],
+    }),
+  }
+}
+
+export type AttemptLimits = ReturnType<typeof createAttemptLimits>

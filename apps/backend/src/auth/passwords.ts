@@ -2,21 +2,20 @@ import { Problem } from "@jawla/domain"
 import { deleteSession, deleteSessionsOf, findPasswordHash } from "../db/accounts"
 import type { Database } from "../db/connection"
 import { findProfile, updateUser } from "../db/users"
-import { type Attempt, createAttemptLimit } from "./attempt-limits"
+import type { Attempt, AttemptLimits } from "./attempt-limits"
 import type { BetterAuth } from "./better-auth"
 import { refuseAs } from "./refusals"
 import { takeTurns } from "./turns"
 
 type PasswordAttempt = Attempt & { password: string }
 
-// A password's hash takes 32 MB, and one of the four threads that also write photos.
 const inTurn = takeTurns()
 
-/** Both ways in give the token of a new session. */
-export function createPasswords(db: Database, auth: BetterAuth) {
-  const wrongPasswords = createAttemptLimit(db, "password")
-  const wrongCodes = createAttemptLimit(db, "code")
+/** A hash takes 32 MB, and one of the four threads that also write photos. */
+const hashing = <Result>(work: () => Promise<Result>) => inTurn("hashing", work)
 
+/** Both ways in give the token of a new session. */
+export function createPasswords(db: Database, auth: BetterAuth, limits: AttemptLimits) {
   async function admit(email: string, checkedHash: string | undefined): Promise<void> {
     const user = await findProfile(db, { email })
     // A reset that lands while the old password is being checked must end that sign-in too.
@@ -29,12 +28,12 @@ export function createPasswords(db: Database, auth: BetterAuth) {
 
   async function signIn(attempt: PasswordAttempt): Promise<string> {
     const { email, password } = attempt
-    await wrongPasswords.spend(attempt)
+    await limits.passwords.spend(attempt)
     const hash = await findPasswordHash(db, email)
-    const { token } = await auth
-      .signInEmail({ body: { email, password } })
-      .catch(refuseAs("wrong_credentials"))
-    await wrongPasswords.refund(attempt)
+    const { token } = await hashing(() => auth.signInEmail({ body: { email, password } })).catch(
+      refuseAs("wrong_credentials"),
+    )
+    await limits.passwords.refund(attempt)
     try {
       await admit(email, hash)
       return token
@@ -46,19 +45,22 @@ export function createPasswords(db: Database, auth: BetterAuth) {
 
   async function reset(attempt: PasswordAttempt, code: string): Promise<string> {
     const { email, password } = attempt
-    await wrongCodes.spend(attempt)
-    await auth
-      .resetPasswordEmailOTP({ body: { email, password, otp: code } })
-      .catch(refuseAs("wrong_code"))
+    await limits.codes.spend(attempt)
+    await hashing(() => auth.resetPasswordEmailOTP({ body: { email, password, otp: code } })).catch(
+      refuseAs("wrong_code"),
+    )
     // Only now is the new password committed, so no session of the old one can slip in after.
     await deleteSessionsOf(db, email)
-    await wrongCodes.forget(attempt)
-    await wrongPasswords.forget(attempt)
+    await limits.codes.refund(attempt)
+    await limits.mails.refund(attempt)
+    await limits.passwords.unlock(attempt)
     return signIn(attempt)
   }
 
+  // Each source waits in a line of its own first, so a flood from one holds up no other.
   return {
-    signIn: (attempt: PasswordAttempt) => inTurn(() => signIn(attempt)),
-    reset: (attempt: PasswordAttempt, code: string) => inTurn(() => reset(attempt, code)),
+    signIn: (attempt: PasswordAttempt) => inTurn(attempt.source, () => signIn(attempt)),
+    reset: (attempt: PasswordAttempt, code: string) =>
+      inTurn(attempt.source, () => reset(attempt, code)),
   }
 }

@@ -19,7 +19,7 @@ export const authRoutes: Routes<Accounts> = async (app, services) => {
   app.post(
     "/auth/sign-in",
     { config, schema: { summary: "Sign in", body: signInSchema, response: signedIn } },
-    async ({ body, ip }) => sessions.describe(await passwords.signIn({ ...body, ip })),
+    async ({ body, ip }) => sessions.describe(await passwords.signIn({ ...body, source: ip })),
   )
 
   app.post(
@@ -61,7 +61,7 @@ export const authRoutes: Routes<Accounts> = async (app, services) => {
       // Every address gets the same work before the reply, so its status and timing tell nothing.
       await mailer.check()
       const user = await findProfile(db, { email })
-      await codes.send("password", { email, ip }, (code) => {
+      await codes.send("password", { email, source: ip }, (code) => {
         reply.code(202).send({})
         if (!user?.active) return
         mailer.send(resetMail(user, code)).catch((err) => log.error({ err }, "mail_unavailable"))
@@ -80,6 +80,7 @@ export const authRoutes: Routes<Accounts> = async (app, services) => {
         response: signedIn,
       },
     },
-    async ({ body, ip }) => sessions.describe(await passwords.reset({ ...body, ip }, body.code)),
+    async ({ body, ip }) =>
+      sessions.describe(await passwords.reset({ ...body, source: ip }, body.code)),
   )
 }

@@ -1,6 +1,6 @@
 import { inviteUserSchema, Problem, type User, userSchema } from "@jawla/domain"
-import type { FastifyRequest } from "fastify"
 import type { Accounts } from "../auth/accounts"
+import type { Caller } from "../db/callers"
 import { lockOrganization } from "../db/organizations"
 import { requireBranches } from "../db/user-branches"
 import { deleteInvitedUser, findUser, insertUser, profileOf, requireUser } from "../db/users"
@@ -11,10 +11,10 @@ import type { Routes } from "./services"
 export const invitationRoutes: Routes<Accounts> = async (app, { db, mailer, codes }) => {
   const config = { access: "operations" } as const
 
-  async function mailInvitation({ caller, ip }: FastifyRequest, user: User): Promise<void> {
+  async function mailInvitation(caller: Caller, user: User): Promise<void> {
     const { display_name, organization } = await profileOf(db, caller)
     const invitation = { inviter: display_name, organization: organization.name, role: user.role }
-    await codes.send("password", { email: user.email, ip }, (code) =>
+    await codes.send("password", { email: user.email, source: `invitation ${user.id}` }, (code) =>
       mailer.send(invitationMail(user, code, invitation)),
     )
   }
@@ -29,8 +29,7 @@ export const invitationRoutes: Routes<Accounts> = async (app, { db, mailer, code
         response: { 200: userSchema, 201: userSchema },
       },
     },
-    async (request, reply) => {
-      const { caller, body } = request
+    async ({ caller, body }, reply) => {
       const { user, isNew } = await db.transaction(async (tx) => {
         await lockOrganization(tx, caller.org_id)
         const existing = await findUser(tx, caller, body.id)
@@ -40,7 +39,7 @@ export const invitationRoutes: Routes<Accounts> = async (app, { db, mailer, code
       })
       if (!isNew) return user
       try {
-        await mailInvitation(request, user)
+        await mailInvitation(caller, user)
       } catch (error) {
         // The address itself may be at fault, so the form must stay open to correction.
         await deleteInvitedUser(db, user.id)
@@ -60,11 +59,11 @@ export const invitationRoutes: Routes<Accounts> = async (app, { db, mailer, code
         response: { 200: userSchema },
       },
     },
-    async (request) => {
-      const user = await requireUser(db, request.caller, request.params.id)
+    async ({ caller, params }) => {
+      const user = await requireUser(db, caller, params.id)
       if (!user.active) throw new Problem("user_inactive")
       if (!user.invitation_pending) throw new Problem("status_changed", { current: user })
-      await mailInvitation(request, user)
+      await mailInvitation(caller, user)
       return user
     },
   )

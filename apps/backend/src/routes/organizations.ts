@@ -43,7 +43,9 @@ export const organizationRoutes: Routes<Accounts> = async (app, services) => {
     },
     async ({ body, ip }, reply) => {
       await requireOpen(db)
-      await codes.send("signUp", { ...body, ip }, (code) => mailer.send(signUpMail(body, code)))
+      await codes.send("signUp", { ...body, source: ip }, (code) =>
+        mailer.send(signUpMail(body, code)),
+      )
       return reply.code(202).send({})
     },
   )
@@ -60,7 +62,7 @@ export const organizationRoutes: Routes<Accounts> = async (app, services) => {
     },
     async ({ body, ip }) => {
       const { name, time_zone, code, password, ...founder } = body
-      const attempt = { email: founder.email, password, ip }
+      const attempt = { email: founder.email, password, source: ip }
       await requireOpen(db)
       const passwordCode = await codes.confirmSignUp(attempt, code)
       await db.transaction(async (tx) => {
