@@ -1,6 +1,7 @@
 import { openDatabase } from "./db/connection"
 import { applyMigrations } from "./db/migrate"
 import { buildApi } from "./http/api"
+import { drain } from "./http/shutdown"
 import type { Services } from "./routes/services"
 import { blame } from "./settings"
 
@@ -25,7 +26,7 @@ export async function startServer({
     await applyMigrations(db).catch(blame("DATABASE_URL"))
     const api = await buildApi({ ...options, db, clock })
     const url = await api.listen({ host: HOST, port: PORT }).catch(blame("HOST and PORT"))
-    return { url, close: () => api.close().then(() => db.$client.end()) }
+    return { url, close: () => drain(api).then(() => db.$client.end()) }
   } catch (error) {
     await db.$client.end()
     throw error

@@ -39,6 +39,9 @@ export function openDatabase(address: string) {
     connectionString: withDefaultUser(address),
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_TIMEOUT_MS,
+    // Days and instants are read as text, whose form must not depend on the database's settings.
+    options: "-c TimeZone=UTC -c DateStyle=ISO",
   })
   // An unheard error ends the process. The query that meets a lost connection reports it.
   pool.on("error", () => {})

@@ -1,0 +1,35 @@
+import { randomUUID } from "node:crypto"
+import { send } from "../../support/api"
+import { photoForm } from "../../support/photos"
+import { JPEG } from "./chain"
+
+/** The server's own routes, as in `GET /visits/{id}`, each with its OpenAPI operation. */
+export async function readRoutes(backend) {
+  const { body } = await send(backend, { method: "GET", url: "/openapi.json" })
+  return Object.fromEntries(
+    Object.entries(body.paths).flatMap(([path, operations]) =>
+      Object.entries(operations).map(([method, operation]) => [
+        `${method.toUpperCase()} ${path}`,
+        operation,
+      ]),
+    ),
+  )
+}
+
+export const callOf = (row, ids) => row.call({ fresh: randomUUID(), ...ids })
+
+function encode(route, body) {
+  if (body === undefined) return undefined
+  if (route === "POST /photos" && body?.constructor === Object) return photoForm(body, JPEG)
+  return new Blob([JSON.stringify(body)], { type: "application/json" })
+}
+
+export function sendCall(backend, member, route, { id, query, body }) {
+  const [method, path] = route.split(" ")
+  return send(backend, {
+    method,
+    url: `${path.replace("{id}", encodeURIComponent(id?.toWellFormed()))}?${new URLSearchParams(query)}`,
+    body: encode(route, body),
+    token: member?.tokens.access_token,
+  })
+}
