@@ -29,7 +29,7 @@ function findingsAt(
     .filter((finding) => luck(finding.seen.en) < risk)
 }
 
-/** One month's visit to every branch, each with an action item on its first finding. */
+/** One month's visit to every branch, of late with an action item on its first finding. */
 export async function makeRound(chain: Chain, template: TemplateDetail, monthsAgo: number) {
   for (const [index, branch] of Object.values(chain.branches).entries()) {
     const visit = await schedule(chain, { branch, template, day: -30 * monthsAgo + 2 * index })
@@ -38,6 +38,7 @@ export async function makeRound(chain: Chain, template: TemplateDetail, monthsAg
     await submit(chain, visit)
 
     const status = monthsAgo === 1 && RECENT_STATUSES[index % RECENT_STATUSES.length]
-    if (findings[0]) await raiseItem(chain, visit, findings[0], status || "verified")
+    if (findings[0] && monthsAgo <= 3)
+      await raiseItem(chain, visit, findings[0], status || "verified")
   }
 }

@@ -6,8 +6,8 @@ export default async function globalSetup() {
   const bundle = process.env.JAWLA_APP_URL ? null : await serveWebBundle()
   process.env.JAWLA_APP_URL ||= bundle?.url
 
-  const forSample = await createSurroundings({ ALLOWED_ORIGINS: process.env.JAWLA_APP_URL })
-  process.env.JAWLA_SAMPLE_SETTINGS = JSON.stringify(forSample.env)
+  const forSample = await createSurroundings()
+  process.env.JAWLA_SAMPLE_SETTINGS ||= JSON.stringify(forSample.env)
 
   return async () => {
     await forSample.close()

@@ -15,12 +15,26 @@ interface Fixtures {
   launch(options?: { as?: Login; locale?: Locale; size?: Size }): Promise<App>
 }
 
-export const test = base.extend<Fixtures>({
-  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  backend: async ({}, provide) => {
+interface WorkerFixtures {
+  /** Dropping a database waits for a checkpoint, so the next test starts meanwhile. */
+  closeInBackground(server: { close(): Promise<unknown> }): void
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  closeInBackground: [
+    // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+    async ({}, provide) => {
+      const closing: Promise<unknown>[] = []
+      await provide((server) => closing.push(server.close()))
+      await Promise.all(closing)
+    },
+    { scope: "worker" },
+  ],
+
+  backend: async ({ closeInBackground }, provide) => {
     const backend = await startBackend({ settings: { ALLOWED_ORIGINS: process.env.JAWLA_APP_URL } })
     await provide(backend)
-    await backend.close()
+    closeInBackground(backend)
   },
 
   apiUrl: ({ backend }, provide) => provide(backend.url),

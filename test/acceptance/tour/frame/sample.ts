@@ -26,6 +26,9 @@ export async function readSharedSample(): Promise<{ sample: Sample; password: st
 export async function serveSampleCopy() {
   const env = sharedSettings()
   const copy = await createDatabase(new URL(env.DATABASE_URL).pathname.slice(1))
-  const server = await startServerIn({ ...env, DATABASE_URL: copy.url })
+  const server = await startServerIn(
+    { ...env, DATABASE_URL: copy.url, ALLOWED_ORIGINS: process.env.JAWLA_APP_URL },
+    { mailer: { async send() {}, async check() {} } },
+  )
   return { url: server.url, close: () => server.close().then(copy.drop) }
 }

@@ -16,11 +16,10 @@ interface Walker {
 }
 
 const tour = test.extend({
-  // oxlint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  apiUrl: async ({}, provide) => {
+  apiUrl: async ({ closeInBackground }, provide) => {
     const backend = await serveSampleCopy()
     await provide(backend.url)
-    await backend.close()
+    closeInBackground(backend)
   },
 })
 
