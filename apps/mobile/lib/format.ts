@@ -25,7 +25,12 @@ export type Formatter = ReturnType<typeof createFormatter>
 /** Digits, scores and Gregorian dates for one reader, in the organization's time zone. */
 export function createFormatter(locale: Locale, timeZone: string, today: Day) {
   const t = i18n.getFixedT(locale)
-  const clock = new Intl.DateTimeFormat("en-GB", { timeZone, hour: "2-digit", minute: "2-digit" })
+  const clock = new Intl.DateTimeFormat("en-GB", {
+    timeZone,
+    hour: "2-digit",
+    minute: "2-digit",
+    hourCycle: "h23",
+  })
 
   const number = (value: number | string) => inDigitsOf(locale, value)
   const calendar = (localTime: string, pattern: string) =>

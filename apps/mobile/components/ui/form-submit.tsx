@@ -1,7 +1,9 @@
 import { type FieldValues, useFormState } from "react-hook-form"
+import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
+import { Text } from "@/components/ui/text"
 import type { DraftForm } from "@/hooks/use-draft-form"
 
 export interface FormSubmitProps<Values extends FieldValues, Output> {
@@ -17,11 +19,19 @@ export function FormSubmit<Values extends FieldValues, Output>({
   submitLabel,
   onSubmit,
 }: FormSubmitProps<Values, Output>) {
+  const { t } = useTranslation()
   const { errors, isSubmitting } = useFormState({ control: form.control })
   const failure = errors.root?.message
+  // The field at fault may have scrolled out of view.
+  const hasFaults = !failure && Object.keys(errors).length > 0
   return (
     <View className="w-full gap-3">
       {failure ? <Notice tone="danger" message={failure} /> : null}
+      {hasFaults && (
+        <Text variant="small" tone="danger" className="text-center">
+          {t("validation.seeFields")}
+        </Text>
+      )}
       <Button
         size="lg"
         label={submitLabel}

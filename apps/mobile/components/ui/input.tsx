@@ -1,5 +1,5 @@
 import { type ComponentPropsWithRef, type ReactNode, useState } from "react"
-import { Platform, TextInput, View } from "react-native"
+import { TextInput, View } from "react-native"
 import { useLanguage } from "@/context/language"
 import { textDirection } from "@/lib/bidi"
 import { cn } from "@/lib/cn"
@@ -17,16 +17,17 @@ export interface InputProps extends ComponentPropsWithRef<typeof TextInput> {
 export function Input({ label, direction, invalid, start, end, className, ...props }: InputProps) {
   const page = useLanguage().direction
   const [focused, setFocused] = useState(false)
-  const side = direction ?? page
-  // In a mirrored layout iOS swaps an input's left and right; Android and browsers do not.
-  const swapped = Platform.OS === "ios" && page === "rtl"
+  // Unlike a text, an input keeps its left and right in a mirrored layout.
+  const textAlign = (direction ?? page) === "rtl" ? "right" : "left"
+  // A field that wraps but takes no line breaks starts as one line, and grows.
+  const tall = props.multiline && !props.blurOnSubmit
   const writingDirection = direction ?? (props.value ? textDirection(props.value) : page)
 
   return (
     <View
       className={cn(
         "flex-row items-center rounded-control border border-border bg-muted",
-        focused && "border-foreground",
+        focused && "border-foreground bg-transparent",
         invalid && "border-danger",
         className,
       )}
@@ -35,7 +36,7 @@ export function Input({ label, direction, invalid, start, end, className, ...pro
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
-        textAlignVertical={props.multiline ? "top" : "center"}
+        textAlignVertical={tall ? "top" : "center"}
         {...props}
         onFocus={(event) => {
           setFocused(true)
@@ -45,14 +46,12 @@ export function Input({ label, direction, invalid, start, end, className, ...pro
           setFocused(false)
           props.onBlur?.(event)
         }}
-        style={[
-          { writingDirection, textAlign: (side === "rtl") === swapped ? "left" : "right" },
-          props.style,
-        ]}
+        style={[{ writingDirection, textAlign }, props.style]}
         className={cn(
           // No line height: iOS sets the text of an input that has one off its centre.
           "min-h-12 min-w-0 flex-1 px-3.5 py-2.5 font-normal text-[1rem] text-foreground placeholder:text-muted-foreground web:outline-none",
-          props.multiline && "max-h-60 min-h-24",
+          props.multiline && "max-h-60 py-3 web:[field-sizing:content]",
+          tall && "min-h-24",
         )}
       />
       {end}

@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
             <View
               className={cn(
                 "min-h-10 justify-center rounded-sheet border px-2",
-                chosen ? "border-border bg-background" : "border-transparent",
+                chosen ? "border-foreground/50 bg-background" : "border-transparent",
               )}
             >
               <Text variant="label" tone={chosen ? "default" : "muted"} className="text-center">

@@ -11,6 +11,8 @@ const VERBATIM = { direction: "ltr", autoCapitalize: "none", autoCorrect: false 
 
 const KINDS = {
   text: {},
+  // react-native-web does not know `submitBehavior` yet.
+  title: { multiline: true, blurOnSubmit: true, enterKeyHint: "done" },
   multiline: { multiline: true },
   number: { inputMode: "numeric" },
   identifier: { ...VERBATIM, autoCapitalize: "characters" },
@@ -52,7 +54,7 @@ export function TextField<Values extends FieldValues, Output>({
       <Input
         ref={ref}
         value={typeof value === "number" ? inDigitsOf(locale, value) : (value ?? "")}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(kind === "title" ? text.replace(/[\r\n]+/g, " ") : text)}
         onBlur={onBlur}
         invalid={fieldState.invalid}
         secureTextEntry={kind === "password" && !revealed}

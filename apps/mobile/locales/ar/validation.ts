@@ -2,6 +2,7 @@ import type { ArabicFor } from "@/locales/arabic-for"
 import type { validation as english } from "@/locales/en/validation"
 
 export const validation: ArabicFor<typeof english> = {
+  seeFields: "راجع الحقول المشار إليها.",
   required: "هذا الحقل مطلوب.",
   invalid: "هذه القيمة غير صالحة.",
   too_short_zero: "أدخل {{count}} حرف على الأقل.",

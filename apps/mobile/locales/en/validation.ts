@@ -1,4 +1,5 @@
 export const validation = {
+  seeFields: "Check the marked fields.",
   required: "This is required.",
   invalid: "This value is not valid.",
   too_short_one: "Use at least {{count}} character.",
