@@ -4,6 +4,7 @@ import type {
   BranchRequest,
   Day,
   RequestStatus,
+  Role,
 } from "@jawla/domain"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
@@ -48,15 +49,15 @@ export type Routes = {
   Request: { id: string }
   RequestForm: { id?: string; branchId?: string; type?: BranchRequest["type"] } | undefined
 
-  Branches: List<{ sort: BranchQuery["sort"] }>
+  Branches: List<{ q: string; sort: BranchQuery["sort"] }>
   Branch: { id: string }
   BranchForm: { id?: string } | undefined
 
-  Templates: List
+  Templates: List<{ tab: "current" | "retired" }>
   Template: { id: string }
   TemplateEditor: { id?: string } | undefined
 
-  Users: List
+  Users: List<{ q: string; role: Role }>
   User: { id: string }
   UserForm: { id?: string } | undefined
 }

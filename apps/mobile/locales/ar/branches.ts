@@ -3,6 +3,7 @@ import type { branches as english } from "@/locales/en/branches"
 
 export const branches: ArabicFor<typeof english> = {
   one: "الفرع",
+  choose: "اختر فرعًا",
   add: "إضافة فرع",
   edit: "تعديل الفرع",
   search: "ابحث بالاسم أو الرمز أو المدينة",
@@ -14,13 +15,14 @@ export const branches: ArabicFor<typeof english> = {
   },
   inactive: "غير نشط",
   noScore: "لم يُقيَّم بعد",
-  ownScores: "الدرجات محسوبة من زياراتك فقط.",
+  ownScores: "الدرجات من زياراتك فقط",
   latestScore: "آخر درجة",
   ownLatestScore: "درجة زيارتك الأخيرة",
   empty: {
     title: "لا توجد فروع بعد",
     operations: "أضف فرعك الأول، ثم حدّد موعد زيارته.",
     others: "تظهر فروعك هنا بعد أن يسندها إليك مسؤول العمليات.",
+    action: "إضافة أول فرع",
   },
   fields: {
     code: "رمز الفرع",
@@ -35,7 +37,6 @@ export const branches: ArabicFor<typeof english> = {
   },
   noManager: "غير محدد",
   saved: "تم حفظ الفرع",
-  info: "البيانات",
   trend: {
     title: "تطور الدرجة",
     ownTitle: "تطور الدرجة في زياراتك",

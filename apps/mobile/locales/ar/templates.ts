@@ -6,6 +6,7 @@ export const templates: ArabicFor<typeof english> = {
   add: "نموذج جديد",
   untitled: "نموذج بلا اسم",
   version: "الإصدار {{version}}",
+  passFrom: "درجة الاجتياز {{score}}",
   criteria_zero: "بلا معايير",
   criteria_one: "معيار واحد",
   criteria_two: "معياران",

@@ -3,13 +3,12 @@ import type { users as english } from "@/locales/en/users"
 
 export const users: ArabicFor<typeof english> = {
   one: "المستخدم",
+  choose: "اختر مستخدمًا",
   edit: "تعديل الدور والفروع",
   search: "ابحث بالاسم",
   you: "أنت",
   invited: "مدعو",
   deactivated: "معطّل",
-  active: "نشط",
-  status: "حالة الحساب",
   alone: "أنت المستخدم الوحيد حتى الآن. ادعُ مفتشي الجودة ومديري الفروع.",
   fields: {
     display_name: "الاسم الكامل",

@@ -1,5 +1,6 @@
 export const branches = {
   one: "Branch",
+  choose: "Choose a branch",
   add: "Add branch",
   edit: "Edit branch",
   search: "Search by name, code or city",
@@ -11,13 +12,14 @@ export const branches = {
   },
   inactive: "Inactive",
   noScore: "No score yet",
-  ownScores: "Scores are from your own visits.",
+  ownScores: "Scores from your own visits",
   latestScore: "Latest score",
   ownLatestScore: "Score of your latest visit",
   empty: {
     title: "No branches yet",
     operations: "Add your first branch, then schedule a visit to it.",
     others: "Your branches appear here once operations assign them to you.",
+    action: "Add the first branch",
   },
   fields: {
     code: "Branch code",
@@ -32,7 +34,6 @@ export const branches = {
   },
   noManager: "Not assigned",
   saved: "Branch saved",
-  info: "Details",
   trend: {
     title: "Score trend",
     ownTitle: "Score trend of your visits",

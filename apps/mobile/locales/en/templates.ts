@@ -3,6 +3,7 @@ export const templates = {
   add: "New template",
   untitled: "Untitled template",
   version: "Version {{version}}",
+  passFrom: "Passes from {{score}}",
   criteria_one: "{{count}} criterion",
   criteria_other: "{{count}} criteria",
   sections_one: "{{count}} section",

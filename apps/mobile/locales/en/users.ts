@@ -1,12 +1,11 @@
 export const users = {
   one: "User",
+  choose: "Choose a user",
   edit: "Edit role and branches",
   search: "Search by name",
   you: "You",
   invited: "Invited",
   deactivated: "Deactivated",
-  active: "Active",
-  status: "Account",
   alone: "You are the only user so far. Invite your inspectors and branch managers.",
   fields: {
     display_name: "Full name",

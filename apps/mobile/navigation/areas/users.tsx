@@ -1,10 +1,12 @@
 import { Stack } from "@/navigation/stack"
-import { UnbuiltScreen } from "@/navigation/unbuilt-screen"
+import { UserFormScreen } from "@/screens/users/user-form-screen"
+import { UserScreen } from "@/screens/users/user-screen"
+import { UsersScreen } from "@/screens/users/users-screen"
 
 export const userScreens = (
   <>
-    <Stack.Screen name="Users" component={UnbuiltScreen} />
-    <Stack.Screen name="User" component={UnbuiltScreen} />
-    <Stack.Screen name="UserForm" component={UnbuiltScreen} />
+    <Stack.Screen name="Users" component={UsersScreen} />
+    <Stack.Screen name="User" component={UserScreen} />
+    <Stack.Screen name="UserForm" component={UserFormScreen} />
   </>
 )
