@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { DiscardUnsent } from "@/components/sync/discard-unsent"
 import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
-import { useQueueActions, useQueueRow } from "@/hooks/use-sync"
+import { useQueueActions, useQueueRow, useSyncState } from "@/hooks/use-sync"
 
 interface SyncFailureProps {
   /** A visit's, an action item's or a request's. */
@@ -14,7 +14,12 @@ interface SyncFailureProps {
 }
 
 /** Why a record has not reached the server and what to do about it; nothing unless it has failed. */
-export function SyncFailure({ id, children, className }: SyncFailureProps) {
+export function SyncFailure(props: SyncFailureProps) {
+  // A row is rebuilt on every answer, which is too much to pay while nothing has failed.
+  return useSyncState(props.id) === "failed" && <FailureNotice {...props} />
+}
+
+function FailureNotice({ id, children, className }: SyncFailureProps) {
   const { t } = useTranslation()
   const row = useQueueRow(id)
   const queue = useQueueActions()
