@@ -35,3 +35,9 @@ export const parseId = (input: unknown) => parse(withId, input).id
 export function assertAdministers({ user }: Context): void {
   if (!canAdminister(user)) throw new Problem("forbidden")
 }
+
+/** Takes the author of the record that already has a new record's id, if there is one. */
+export function isRepeat({ user }: Context, authorId: string | undefined): boolean {
+  if (authorId && authorId !== user.id) throw new Problem("not_found")
+  return authorId === user.id
+}

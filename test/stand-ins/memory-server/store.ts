@@ -56,7 +56,8 @@ export function createStore() {
     visits: new Table<Row<Visit>>(),
     answers: new Table<Answer>(),
     photos: new Table<Photo>(),
-    removedPhotos: new Table<Photo>(),
+    /** By photo id, who removed it. That may be before it arrives. */
+    photoRemovers: new Map<string, string>(),
     actionItems: new Table<Row<ActionItem>>(),
     requests: new Table<Row<BranchRequest>>(),
     timeline: new Table<Row<TimelineEntry>>(),

@@ -9,12 +9,12 @@ import {
   signUpSchema,
 } from "@jawla/domain"
 import { parse, type PublicContext, type Routes } from "../context"
-import { mailCode, openSession, refreshSession, spendCode } from "../sessions"
+import { endSessions, mailCode, openSession, refreshSession, spendCode } from "../sessions"
 import type { Store } from "../store"
 import { assertEmailFree } from "./users"
 
-function activeUser(store: Store, email: string) {
-  return store.users.where((user) => user.email === email && user.active)[0]
+function userWithEmail(store: Store, email: string) {
+  return store.users.where((user) => user.email === email)[0]
 }
 
 /** Sign-up is always open, as on a backend with `ALLOW_NEW_ORGANIZATIONS`. */
@@ -49,10 +49,11 @@ export const accountRoutes: Routes<PublicContext> = {
 
   "POST /auth/sign-in"(context) {
     const { email, password } = parse(signInSchema, context.body)
-    const user = activeUser(context.store, email)
+    const user = userWithEmail(context.store, email)
     if (!user || context.store.passwordsByEmail.get(email) !== password) {
       throw new Problem("wrong_credentials")
     }
+    if (!user.active) throw new Problem("account_deactivated")
     return openSession(context, user)
   },
 
@@ -66,20 +67,18 @@ export const accountRoutes: Routes<PublicContext> = {
 
   "POST /auth/request-code"(context) {
     const { email } = parse(requestCodeSchema, context.body)
-    if (activeUser(context.store, email)) mailCode(context, email)
+    if (userWithEmail(context.store, email)?.active) mailCode(context, email)
     return 202
   },
 
   "POST /auth/set-password"(context) {
     const { store, body } = context
     const { email, code, password } = parse(setPasswordSchema, body)
-    const user = activeUser(store, email)
-    if (!user) throw new Problem("wrong_code")
+    const user = userWithEmail(store, email)
+    if (!user?.active) throw new Problem("wrong_code")
     spendCode(context, email, code)
     store.passwordsByEmail.set(email, password)
-    for (const { id } of store.sessions.where((session) => session.user_id === user.id)) {
-      store.sessions.delete(id)
-    }
+    endSessions(context, user)
     return openSession(context, store.users.update(user.id, { invitation_pending: false }))
   },
 }

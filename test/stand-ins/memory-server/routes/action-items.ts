@@ -10,7 +10,7 @@ import {
   newActionItemSchema,
   Problem,
 } from "@jawla/domain"
-import { type Context, parse, type Routes } from "../context"
+import { type Context, isRepeat, parse, type Routes } from "../context"
 import { matching, page, sortedBy, within } from "../lists"
 import { criteriaOfVisit, itemDetail, itemView } from "../views"
 import { actionItems, branches, users, visits } from "../visibility"
@@ -56,7 +56,8 @@ export const actionItemRoutes: Routes = {
   "POST /action-items"(context) {
     const { store, user, now } = context
     const item = parse(newActionItemSchema, context.body)
-    if (store.actionItems.has(item.id)) return readItem(context, item.id)
+    const earlier = store.actionItems.get(item.id)
+    if (isRepeat(context, earlier?.created_by)) return readItem(context, item.id)
     branches.find(context, item.branch_id)
     users.find(context, item.assignee_id)
     store.actionItems.add({

@@ -49,7 +49,11 @@ function withEdits({ store, now }: Context, visit: Visit, edits: AnswerEdit[]) {
 function saveEdits(context: Context, visitId: string, edits: AnswerEdit[]) {
   const answers = withEdits(context, visitToConduct(context, visitId), edits)
   for (const answer of answers.values()) context.store.answers.add(answer)
-  return [...new Set(edits.map((edit) => answers.get(edit.criterion_id)))]
+  return [
+    ...new Set(
+      edits.map((edit) => answers.get(edit.criterion_id) ?? { ...edit, visit_id: visitId }),
+    ),
+  ]
 }
 
 export const answerRoutes: Routes = {
@@ -63,12 +67,12 @@ export const answerRoutes: Routes = {
   }),
 
   "POST /visits/:id/submit"(context) {
-    const { store, now } = context
+    const { store, user, now } = context
     const submission = parse(submissionSchema, context.body)
     const visit = visitToConduct(context, context.id)
     const answers = withEdits(context, visit, submission.answers)
     const missing_photo_ids = submission.photo_ids.filter(
-      (id) => !store.photos.has(id) && !store.removedPhotos.has(id),
+      (id) => !store.photos.has(id) && store.photoRemovers.get(id) !== user.id,
     )
     if (visit.status === "completed" && missing_photo_ids.length === 0) return visit
     assertVisitInProgress(visit)

@@ -56,10 +56,10 @@ const RANKS = {
 export const branchRoutes: Routes = {
   "GET /branches"(context) {
     const query = parse(branchQuerySchema, context.query)
-    const { q, active, sort, locale = context.user.locale } = query
+    const { q, ids, active, sort, locale = context.user.locale } = query
     const found = branches
       .all(context)
-      .filter(matching({ active }))
+      .filter(matching({ id: ids, active }))
       .filter(({ code, name_ar, name_en, city }) => mentions([code, name_ar, name_en, city], q))
       .map((branch) => branchView(context, branch))
     const byName = sortedBy(found, (branch) => localized(branch, "name", locale), locale)

@@ -7,7 +7,7 @@ import {
   requestWorkflow,
   type TimelineEntry,
 } from "@jawla/domain"
-import { type Context, parse, type Routes } from "../context"
+import { type Context, isRepeat, parse, type Routes } from "../context"
 import { matching, page } from "../lists"
 import type { Row, Store } from "../store"
 import { personLabel } from "../views"
@@ -52,10 +52,9 @@ export const commentRoutes: Routes = {
 
   "POST /comments"(context) {
     const comment = parse(newCommentSchema, context.body)
-    const { mayComment, entries } = openTimeline(context, comment)
-    const earlier = entries.find(({ id }) => id === comment.id)
-    if (earlier) return entryView(context.store, earlier)
-    if (context.store.timeline.has(comment.id)) throw new Problem("not_found")
+    const { mayComment } = openTimeline(context, comment)
+    const earlier = context.store.timeline.get(comment.id)
+    if (earlier && isRepeat(context, earlier.author_id)) return entryView(context.store, earlier)
     if (!mayComment) throw new Problem("forbidden")
     return entryView(context.store, addToTimeline(context, comment))
   },

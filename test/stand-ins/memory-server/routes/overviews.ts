@@ -1,4 +1,5 @@
 import {
+  canAdminister,
   type Home,
   HOME_COUNT_CAP,
   type OfflinePack,
@@ -61,17 +62,25 @@ export const overviewRoutes: Routes = {
         .where((request) => involves(context, request) && request.status !== "closed")
         .map((request) => requestDetail(store, request)),
     }
-    const workplaces = Object.values(work).flatMap((rows) => rows.map((row) => row.branch_id))
+    const workplaces = Object.values(work)
+      .flatMap((rows) => rows.map((row) => row.branch_id))
+      .concat(user.branch_ids)
     return {
       ...work,
       server_time: now,
       profile: profileView(store, user),
       branches: store.branches
-        .where(matching({ id: [...user.branch_ids, ...workplaces] }))
+        .where(matching({ id: workplaces }))
         .map((branch) => branchView(context, branch)),
       people: users
         .all(context)
         .filter((person) => person.active)
+        .filter(
+          (person) =>
+            person.id === user.id ||
+            canAdminister(person) ||
+            person.branch_ids.some((id) => workplaces.includes(id)),
+        )
         .map((person) => personSchema.parse(person)),
     }
   },

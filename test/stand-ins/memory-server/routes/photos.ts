@@ -14,7 +14,7 @@ import {
   requestWorkflow,
 } from "@jawla/domain"
 import * as z from "zod"
-import { type Context, parse, type Routes } from "../context"
+import { type Context, isRepeat, parse, type Routes } from "../context"
 import { matching } from "../lists"
 import { itemDetail, photosOf, requestDetail } from "../views"
 import { actionItems, requests, visits } from "../visibility"
@@ -62,21 +62,16 @@ export const photoRoutes: Routes = {
     // Nothing is awaited after this, so uploads that race are decided one at a time.
     const saved = await context.photos.save(bytes)
 
-    const earlier = store.photos.get(id) ?? store.removedPhotos.get(id)
-    assertSeesOwner(context, earlier ?? upload)
-    if (earlier) return earlier
+    const taken_at = notAfter(upload.taken_at, now)
+    const photo = { ...upload, ...saved, id, taken_at, org_id: user.org_id, created_by: user.id }
+    assertSeesOwner(context, upload)
+    if (isRepeat(context, store.photos.get(id)?.created_by)) return store.photos.get(id)
+    if (store.photoRemovers.get(id) === user.id) return photo
     assertOwnerIsOpen(context, upload)
     if (photosOf(store, upload.owner_id).length >= LIMITS.photosPerOwner) {
       throw new Problem("too_many_photos")
     }
-    return store.photos.add({
-      ...upload,
-      ...saved,
-      id,
-      org_id: user.org_id,
-      created_by: user.id,
-      taken_at: notAfter(upload.taken_at, now),
-    })
+    return store.photos.add(photo)
   },
 
   "GET /photos/:id"(context) {
@@ -88,12 +83,14 @@ export const photoRoutes: Routes = {
 
   "DELETE /photos/:id"(context) {
     const { store, user, id } = context
-    const photo = found(store.photos.get(id) ?? store.removedPhotos.get(id))
+    if (store.photoRemovers.get(id) === user.id) return 204
+    if (!store.photos.has(id) && !store.photoRemovers.has(id)) store.photoRemovers.set(id, user.id)
+    const photo = found(store.photos.get(id))
     assertSeesOwner(context, photo)
     if (!canRemovePhoto(user, photo)) throw new Problem("forbidden")
-    if (store.photos.has(id)) assertOwnerIsOpen(context, photo)
+    assertOwnerIsOpen(context, photo)
     store.photos.delete(id)
-    store.removedPhotos.add(photo)
+    store.photoRemovers.set(id, user.id)
     return 204
   },
 }

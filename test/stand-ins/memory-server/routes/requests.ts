@@ -6,7 +6,7 @@ import {
   requestQuerySchema,
   requestWorkflow,
 } from "@jawla/domain"
-import { type Context, parse, type Routes } from "../context"
+import { type Context, isRepeat, parse, type Routes } from "../context"
 import { matching, page } from "../lists"
 import { requestDetail, requestView } from "../views"
 import { branches, requests, users } from "../visibility"
@@ -34,7 +34,8 @@ export const requestRoutes: Routes = {
   "POST /requests"(context) {
     const { store, user, now } = context
     const request = parse(newRequestSchema, context.body)
-    if (store.requests.has(request.id)) return readRequest(context, request.id)
+    const earlier = store.requests.get(request.id)
+    if (isRepeat(context, earlier?.created_by)) return readRequest(context, request.id)
     branches.find(context, request.branch_id)
     if (request.assignee_id) users.find(context, request.assignee_id)
     store.requests.add({

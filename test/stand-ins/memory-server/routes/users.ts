@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 import {
   canAdminister,
   inviteUserSchema,
+  managesBranch,
   personSchema,
   Problem,
   profileChangeSchema,
@@ -11,7 +12,7 @@ import {
 } from "@jawla/domain"
 import { assertAdministers, type Context, parse, type Routes } from "../context"
 import { matching, mentions, page, sortedBy } from "../lists"
-import { mailCode } from "../sessions"
+import { endSessions, mailCode } from "../sessions"
 import type { Store } from "../store"
 import { profileView } from "../views"
 import { branches, users } from "../visibility"
@@ -68,6 +69,7 @@ export const userRoutes: Routes = {
     assertAdministers(context)
     const user = users.find(context, context.id)
     if (!user.active) throw new Problem("user_inactive")
+    if (!user.invitation_pending) throw new Problem("status_changed", { current: user })
     mailCode(context, user.email)
     return user
   },
@@ -78,8 +80,12 @@ export const userRoutes: Routes = {
     const changed = { ...users.find(context, context.id), ...change }
     for (const id of changed.branch_ids) branches.find(context, id)
     const everyone = users.all(context).map((user) => (user.id === changed.id ? changed : user))
-    if (!everyone.some((user) => user.active && canAdminister(user))) {
+    if (!everyone.some((user) => user.active && !user.invitation_pending && canAdminister(user))) {
       throw new Problem("last_operations_user")
+    }
+    if (!changed.active) endSessions(context, changed)
+    for (const { id } of context.store.branches.where(matching({ manager_id: changed.id }))) {
+      if (!managesBranch(changed, id)) context.store.branches.update(id, { manager_id: null })
     }
     return context.store.users.add(changed)
   },

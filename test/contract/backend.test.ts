@@ -1,0 +1,4 @@
+import { startBackend } from "../support/backend"
+import { describeContract } from "./suite"
+
+describeContract("the backend", startBackend)
