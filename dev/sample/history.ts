@@ -5,6 +5,7 @@ import { chance } from "./chance"
 import { findingFor, inspect, schedule, submit } from "./visits"
 
 const MONTHS_OF_HISTORY = 6
+const MONTHS_OF_ITEMS = 3
 
 const RECENT_STATUSES: ActionItemStatus[] = [
   "verified",
@@ -29,16 +30,24 @@ function findingsAt(
     .filter((finding) => luck(finding.seen.en) < risk)
 }
 
-/** One month's visit to every branch, of late with an action item on its first finding. */
+/** One month's visit to every branch. A recent one has an action item on its first finding. */
 export async function makeRound(chain: Chain, template: TemplateDetail, monthsAgo: number) {
-  for (const [index, branch] of Object.values(chain.branches).entries()) {
-    const visit = await schedule(chain, { branch, template, day: -30 * monthsAgo + 2 * index })
-    const findings = findingsAt(branch, template, monthsAgo)
-    await inspect(chain, visit, findings)
-    await submit(chain, visit)
+  const firstDay = -30 * monthsAgo
+  chain.stage.travelTo(firstDay - 7, 9)
+  const round = await Promise.all(
+    Object.values(chain.branches).map(async (branch, index) => ({
+      visit: await schedule(chain, { branch, template, day: firstDay + 2 * index }),
+      findings: findingsAt(branch, template, monthsAgo),
+      status: monthsAgo === 1 ? RECENT_STATUSES[index % RECENT_STATUSES.length] : undefined,
+    })),
+  )
 
-    const status = monthsAgo === 1 && RECENT_STATUSES[index % RECENT_STATUSES.length]
-    if (findings[0] && monthsAgo <= 3)
-      await raiseItem(chain, visit, findings[0], status || "verified")
+  chain.stage.travelTo(firstDay + 30, 0)
+  await Promise.all(round.map(({ visit, findings }) => inspect(chain, visit, findings)))
+  await Promise.all(round.map(({ visit }) => submit(chain, visit)))
+
+  if (monthsAgo > MONTHS_OF_ITEMS) return
+  for (const { visit, findings, status = "verified" } of round) {
+    if (findings[0]) await raiseItem(chain, visit, findings[0], status)
   }
 }

@@ -11,8 +11,12 @@ export async function openStage(settings: Settings, photos: PhotoStore) {
   const mails = new Map<string, string>()
   let time = present
 
-  const now = (): Instant => new Date(Math.min(time, present)).toISOString()
+  const toInstant = (moment: number): Instant => new Date(Math.min(moment, present)).toISOString()
+  const now = () => toInstant(time)
   const day = (fromToday: number): Day => addDays(today, fromToday)
+  /** An hour of a day in the chain's own time zone, or the present if that is earlier. */
+  const at = (fromToday: number, hour: number) =>
+    toInstant(Date.parse(`${day(fromToday)}T00:00${UTC_OFFSET}`) + hour * 3_600_000)
   const server = await startServer({
     settings: { ...settings, HOST: "127.0.0.1", PORT: 0, ALLOW_NEW_ORGANIZATIONS: true },
     mailer: { send: async ({ to, text }) => void mails.set(to, text), check: async () => {} },
@@ -24,10 +28,10 @@ export async function openStage(settings: Settings, photos: PhotoStore) {
     ...server,
     now,
     day,
+    at,
     codeFor: (email: string) => mails.get(email)?.match(/^\d{8}$/m)?.[0],
-    /** Sets the clock to an hour of a day, in the chain's own time zone. */
     travelTo(fromToday: number, hour: number) {
-      time = Date.parse(`${day(fromToday)}T00:00${UTC_OFFSET}`) + hour * 3_600_000
+      time = Date.parse(at(fromToday, hour))
     },
     passMinutes(minutes: number) {
       time += minutes * 60_000

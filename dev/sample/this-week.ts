@@ -21,6 +21,7 @@ export async function planVisits(
   const plan = (branch: SampleBranch, day: number, notes?: string) =>
     schedule(chain, { branch, template: checklist, day, notes })
 
+  chain.stage.travelTo(-7, 9)
   const visits = {
     completed: await plan(olaya, -5, "Unannounced. Arrive before the lunch rush."),
     overdue: await plan(hittin, -2),
@@ -35,6 +36,7 @@ export async function planVisits(
   await plan(corniche, 4)
   await plan(shati, 6)
 
+  chain.stage.travelTo(0, 24)
   await inspect(chain, visits.completed, [chiller, labels, basin, drain, extinguisher])
   await submit(chain, visits.completed)
   await inspect(chain, visits.readyToSubmit, [oil, drain])

@@ -19,6 +19,11 @@ const findingsByText = new Map(criteriaOf(CHECKLIST).map((row) => [row.text_ar, 
 
 export const findingFor = (criterion: Criterion) => findingsByText.get(criterion.text_ar)
 
+/** A visit brings its own times, as one done offline does, so many can be loaded at once. */
+function timeInto({ stage }: Chain, { branch, day }: Plan, hours: number) {
+  return stage.at(day, 8 + 5 * chance(branch.code, day) + hours)
+}
+
 function verdictOn({ max_rating, required }: Criterion, failed: boolean, luck: number) {
   if (!required && luck < 0.4) return { value: "na" }
   if (max_rating === null) return { value: failed ? "fail" : "pass" }
@@ -27,7 +32,6 @@ function verdictOn({ max_rating, required }: Criterion, failed: boolean, luck: n
 
 export async function schedule({ stage, operations }: Chain, plan: Plan): Promise<SampleVisit> {
   const id = randomUUID()
-  stage.travelTo(Math.min(plan.day, 0) - 7, 9)
   await operations.post("/visits", {
     id,
     branch_id: plan.branch.id,
@@ -41,15 +45,15 @@ export async function schedule({ stage, operations }: Chain, plan: Plan): Promis
 
 /** Starts the visit and answers its first sections, or all. Only the given findings fail. */
 export async function inspect(
-  { stage }: Chain,
-  { id, branch, template, day }: SampleVisit,
+  chain: Chain,
+  visit: SampleVisit,
   findings: Finding[],
   sectionCount?: number,
 ): Promise<void> {
+  const { id, branch, template, day } = visit
   const { inspector } = branch
-  stage.travelTo(day, 8 + 5 * chance(branch.code, day))
-  await inspector.patch(`/visits/${id}`, { status: "in_progress", started_at: stage.now() })
-  stage.passMinutes(40)
+  const [started_at, updated_at] = [timeInto(chain, visit, 0), timeInto(chain, visit, 0.5)]
+  await inspector.patch(`/visits/${id}`, { status: "in_progress", started_at })
 
   const checks = criteriaOf({ sections: template.sections.slice(0, sectionCount) }).map(
     (criterion) => {
@@ -60,7 +64,7 @@ export async function inspect(
         id: answerId(id, criterion.id),
         criterion_id: criterion.id,
         observation: faulty ? finding.seen[inspector.locale] : "",
-        updated_at: stage.now(),
+        updated_at,
       }
       return { answer, faulty, scene: (faulty || criterion.photo_required) && finding?.scene }
     },
@@ -68,12 +72,12 @@ export async function inspect(
   await inspector.put(`/visits/${id}/answers`, { answers: checks.map(({ answer }) => answer) })
   await Promise.all(
     checks.flatMap(({ answer, scene, faulty }) =>
-      scene ? attachPhoto(inspector, ["answer", answer.id], { scene, faulty }, stage.now()) : [],
+      scene ? attachPhoto(inspector, ["answer", answer.id], { scene, faulty }, updated_at) : [],
     ),
   )
 }
 
-export async function submit({ stage }: Chain, { id, branch }: SampleVisit): Promise<void> {
-  stage.passMinutes(35)
-  await branch.inspector.post(`/visits/${id}/submit`, { completed_at: stage.now() })
+export async function submit(chain: Chain, visit: SampleVisit): Promise<void> {
+  const completed_at = timeInto(chain, visit, 1.25)
+  await visit.branch.inspector.post(`/visits/${visit.id}/submit`, { completed_at })
 }

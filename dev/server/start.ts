@@ -1,3 +1,4 @@
+import { existsSync } from "node:fs"
 import { startServer } from "../../apps/backend/src/app"
 import { createFolderPhotoStore } from "../../apps/backend/src/media/photo-store"
 import type { Settings } from "../../apps/backend/src/settings"
@@ -16,5 +17,8 @@ export async function startDevServer(settings: Settings) {
     console.log("Loading the sample chain…")
     return loadSample({ settings, photos, password: TEST_PASSWORD })
   })
+  if (hasSample && !existsSync(PHOTO_DIR)) {
+    console.warn("This database's photos are not in .data/. Drop the database to load it afresh.")
+  }
   return { ...(await startServer({ settings, photos, mailer: terminalMailer })), hasSample }
 }
