@@ -34,7 +34,7 @@ walk("visits", "operations", async ({ app, t, sample, stop }) => {
   await stop("schedule")
 })
 
-walk("visits", "inspector", async ({ app, sample, stop }) => {
+walk("own visits", "inspector", async ({ app, sample, stop }) => {
   await app.openLink(`/visits?tab=in_progress&selected=${sample.visits.inProgress.id}`)
   await stop("in-progress")
   await app.openLink(`/branches?selected=${sample.branches.airport.id}`)

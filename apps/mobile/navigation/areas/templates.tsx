@@ -1,10 +1,12 @@
 import { Stack } from "@/navigation/stack"
-import { UnbuiltScreen } from "@/navigation/unbuilt-screen"
+import { TemplateEditorScreen } from "@/screens/templates/template-editor-screen"
+import { TemplateScreen } from "@/screens/templates/template-screen"
+import { TemplatesScreen } from "@/screens/templates/templates-screen"
 
 export const templateScreens = (
   <>
-    <Stack.Screen name="Templates" component={UnbuiltScreen} />
-    <Stack.Screen name="Template" component={UnbuiltScreen} />
-    <Stack.Screen name="TemplateEditor" component={UnbuiltScreen} />
+    <Stack.Screen name="Templates" component={TemplatesScreen} />
+    <Stack.Screen name="Template" component={TemplateScreen} />
+    <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
   </>
 )

@@ -1,0 +1,42 @@
+import { replaceEqualDeep } from "@tanstack/react-query"
+import { useEffect, useRef } from "react"
+import { haptics } from "@/lib/haptics"
+import { useEditorStore } from "@/screens/templates/editor/editor-context"
+import { faultsOf, type Purpose } from "@/screens/templates/editor/faults"
+
+// The whole draft is checked again, so that waits for a pause in the typing.
+const PAUSE_MS = 300
+
+export function useFaultCheck() {
+  const store = useEditorStore()
+  const lastPurpose = useRef<Purpose>("save")
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined
+    const checkAgain = () =>
+      store.setState(({ draft, faults }) => ({
+        faults: replaceEqualDeep(faults, faultsOf(draft, lastPurpose.current)),
+      }))
+    const unsubscribe = store.subscribe(({ draft, faults }, before) => {
+      if (draft === before.draft || faults.length === 0) return
+      clearTimeout(timer)
+      timer = setTimeout(checkAgain, PAUSE_MS)
+    })
+    return () => {
+      unsubscribe()
+      clearTimeout(timer)
+    }
+  }, [store])
+
+  /** Whether the draft is fit for the purpose. If not, marks every fault and opens the first. */
+  return (purpose = lastPurpose.current): boolean => {
+    lastPurpose.current = purpose
+    const faults = faultsOf(store.getState().draft, purpose)
+    store.setState({ faults })
+    const [first] = faults
+    if (!first) return true
+    store.setState({ sectionId: first.sectionId, criterionId: first.criterionId, focus: first })
+    haptics.error()
+    return false
+  }
+}
