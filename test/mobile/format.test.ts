@@ -50,7 +50,7 @@ describe("sentences", () => {
   })
 
   test("a Latin name is isolated, and keeps its own digits", () => {
-    expect(inArabic("sync.queue.visitTo", { branch: "B-01" })).toBe("زيارة \u200f\u2066B-01\u2069")
+    expect(inArabic("sync.queue.visitTo", { branch: "B-01" })).toBe("زيارة: \u200f\u2066B-01\u2069")
   })
 
   test.each(["{{value}}", "$t(common.save)", "<b>$&</b>"])("a user's %s stays text", (label) => {

@@ -16,7 +16,7 @@ export function DiscardUnsent({ row }: DiscardUnsentProps) {
   const { t } = useTranslation()
   const queue = useQueueActions()
   const [asking, setAsking] = useState(false)
-  const losses = describeUnsent(t, row).map((loss) => `• ${loss}`)
+  const losses = describeUnsent(t, row).map((loss) => `– ${loss}`)
 
   function discard() {
     queue.discard(row.id).catch((error) => toast(t(`errors.${errorCodeOf(error)}`), "error"))

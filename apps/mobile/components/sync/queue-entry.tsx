@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next"
+import { View } from "react-native"
 import { describeUnsent } from "@/components/sync/describe-unsent"
 import { SyncFailure } from "@/components/sync/sync-failure"
 import { SyncMark } from "@/components/sync/sync-mark"
@@ -34,6 +35,7 @@ export function QueueEntry({ row }: QueueEntryProps) {
   return (
     <>
       <ListRow
+        ruled={false}
         icon={icon}
         title={title || t(`sync.queue.types.${row.type}`)}
         facts={format.facts(row.type !== "visit" && branch, ...describeUnsent(t, row))}
@@ -59,10 +61,11 @@ export function QueueEntry({ row }: QueueEntryProps) {
         )}
       </ListRow>
       {row.failure && (
-        <SyncFailure id={row.id} className="mx-4 my-3">
+        <SyncFailure id={row.id} className="mx-4 mb-4">
           <Button size="sm" variant="ghost" label={t("sync.queue.open")} onPress={open} />
         </SyncFailure>
       )}
+      <View className="mx-4 border-b border-border" />
     </>
   )
 }

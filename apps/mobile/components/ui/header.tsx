@@ -4,6 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Text } from "@/components/ui/text"
 
 const SLOT_WIDTH = 48
+// As in the platforms' own bars, which leave the room to the content.
+const MAX_TEXT_SCALE = 1.5
 
 interface HeaderProps {
   title: string
@@ -22,11 +24,22 @@ export function Header({ title, subtitle, start, end }: HeaderProps) {
         {/* Balances a wide end so that the title stays centred, and gives way to a long one. */}
         <View className="shrink-[1000]" style={{ width: Math.max(0, endWidth - SLOT_WIDTH) }} />
         <View className="shrink grow px-1">
-          <Text role="heading" numberOfLines={1} className="text-center font-semibold">
+          <Text
+            role="heading"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            numberOfLines={1}
+            className="text-center font-semibold"
+          >
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="caption" tone="muted" numberOfLines={1} className="text-center">
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              tone="muted"
+              numberOfLines={1}
+              className="text-center"
+            >
               {subtitle}
             </Text>
           ) : null}

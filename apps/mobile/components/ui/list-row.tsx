@@ -15,6 +15,8 @@ interface ListRowProps extends Pick<ViewProps, "role" | "aria-checked" | "classN
   children?: ReactNode
   /** The row whose detail is open beside the list. */
   selected?: boolean
+  /** False when more of the row follows beneath it. */
+  ruled?: boolean
   onPress?: () => void
 }
 
@@ -25,12 +27,15 @@ export function ListRow({
   end,
   children,
   selected,
+  ruled = true,
   onPress,
   className,
   ...props
 }: ListRowProps) {
   const content = (
-    <View className="min-h-14 flex-row items-center gap-3 border-b border-border py-3">
+    <View
+      className={cn("min-h-14 flex-row items-center gap-3 py-3", ruled && "border-b border-border")}
+    >
       {icon && <Icon name={icon} tone="muted" />}
       <View className="flex-1">
         <Text variant="strong" numberOfLines={3}>

@@ -15,7 +15,7 @@ export const sync: ArabicFor<typeof english> = {
     sending: "جارٍ الإرسال",
     empty: "تمت مزامنة كل أعمالك",
     offline: "لا يوجد اتصال. عملك محفوظ على هذا الجهاز، وسيُرسل فور عودة الاتصال.",
-    visitTo: "زيارة {{branch}}",
+    visitTo: "زيارة: {{branch}}",
     photos_zero: "الصور المرفوعة: {{sent}} من {{count}}",
     photos_one: "الصور المرفوعة: {{sent}} من {{count}}",
     photos_two: "الصور المرفوعة: {{sent}} من {{count}}",

@@ -51,9 +51,7 @@ export function HomeCounts({ counts }: HomeCountsProps) {
             style={{ flexBasis: TILE_WIDTH * fontScale }}
           >
             <View className="flex-row items-center justify-between">
-              <Text variant="title" tone={counts[name] > 0 ? "default" : "muted"}>
-                {value}
-              </Text>
+              <Text variant="title">{value}</Text>
               <Icon name={icon} size="sm" tone="muted" />
             </View>
             <Text variant="small" tone="muted">
