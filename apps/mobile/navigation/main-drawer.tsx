@@ -10,12 +10,14 @@ import { usePalette } from "@/hooks/use-palette"
 import { useToday } from "@/hooks/use-today"
 import { useWidthClass } from "@/hooks/use-width-class"
 import { createFormatter } from "@/lib/format"
+import type { RouteName } from "@/lib/routes"
 import { WIDTHS } from "@/lib/theme"
 import { MainStack } from "@/navigation/main-stack"
 import { Menu, type MenuForm } from "@/navigation/menu"
 
 const Drawer = createDrawerNavigator<{ Main: undefined }>()
 
+const FULL_WIDTH_SCREENS: RouteName[] = ["Runner", "TemplateEditor"]
 const MENU_FORMS = { compact: "sliding", medium: "rail", expanded: "permanent" } as const
 
 /** The signed-in app: one stack of screens, beside a menu whose form follows the window's width. */
@@ -28,7 +30,8 @@ export function MainDrawer() {
   const today = useToday()
 
   function menuForm(route: Partial<Route<string>> = {}): MenuForm {
-    return getFocusedRouteNameFromRoute(route) === "Runner" ? "sliding" : MENU_FORMS[widthClass]
+    const screen = getFocusedRouteNameFromRoute(route)
+    return FULL_WIDTH_SCREENS.some((name) => name === screen) ? "sliding" : MENU_FORMS[widthClass]
   }
 
   return (
