@@ -1,8 +1,14 @@
-import { type BranchLabel, PRIORITIES } from "@jawla/domain"
+import {
+  type BranchLabel,
+  type Day,
+  type FollowUpType,
+  type PersonLabel,
+  PRIORITIES,
+  type Priority,
+} from "@jawla/domain"
 import type { ReactNode } from "react"
 import { useFormContext, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import type { FollowUpLabels, FollowUpValues } from "@/components/follow-ups/follow-up-form"
 import { BranchField } from "@/components/pickers/branch-field"
 import { PersonField } from "@/components/pickers/person-field"
 import { ChoiceField } from "@/components/ui/choice-field"
@@ -10,26 +16,40 @@ import { DateField } from "@/components/ui/date-field"
 import { TextField } from "@/components/ui/text-field"
 import { useFormat } from "@/context/format"
 
-interface FollowUpFieldsProps {
-  /** A branch that is known here is settled, and is not asked for. */
+/** What the forms of items and of requests have in common. */
+export interface FollowUpValues {
+  id: string
+  branch_id: string
+  title: string
+  description?: string
+  priority: Priority
+  assignee_id?: string | null
+  due_date?: Day | null
+}
+
+export interface FollowUpLabels {
+  branch: BranchLabel
+  assignee: PersonLabel | null
+}
+
+export interface FollowUpFieldsProps {
+  type: FollowUpType
+  /** From the record being edited, or the visit that an item is raised from. It settles the branch. */
   known?: Partial<FollowUpLabels>
-  /** The assignee and the due date may be left out. */
-  planOptional?: boolean
   onPickBranch?: (branch: BranchLabel) => void
-  /** More fields, after the title. */
-  children?: ReactNode
+  afterTitle?: ReactNode
+  photos: ReactNode
 }
 
 export function FollowUpFields({
+  type,
   known,
-  planOptional,
   onPickBranch,
-  children,
+  afterTitle,
+  photos,
 }: FollowUpFieldsProps) {
   const { t } = useTranslation()
-  const { today } = useFormat()
   const { control } = useFormContext<FollowUpValues>()
-  const branchId = useWatch({ control, name: "branch_id" })
   return (
     <>
       {!known?.branch && (
@@ -40,15 +60,41 @@ export function FollowUpFields({
           onPick={onPickBranch}
         />
       )}
-      <TextField control={control} name="title" label={t("followUps.fields.title")} />
-      {children}
+      <TextField control={control} name="title" kind="title" label={t("followUps.fields.title")} />
+      {afterTitle}
+      {type === "action_item" && <PlanFields assignee={known?.assignee} />}
+      <TextField
+        control={control}
+        name="description"
+        kind="multiline"
+        label={t("followUps.fields.description")}
+        optional
+      />
+      {photos}
+      {type === "request" && <PlanFields assignee={known?.assignee} optional />}
+    </>
+  )
+}
+
+interface PlanFieldsProps {
+  assignee?: PersonLabel | null
+  optional?: boolean
+}
+
+function PlanFields({ assignee, optional }: PlanFieldsProps) {
+  const { t } = useTranslation()
+  const { today } = useFormat()
+  const { control } = useFormContext<FollowUpValues>()
+  const branchId = useWatch({ control, name: "branch_id" })
+  return (
+    <>
       <PersonField
         control={control}
         name="assignee_id"
         label={t("followUps.fields.assignee")}
-        optional={planOptional}
+        optional={optional}
         branchId={branchId}
-        known={known?.assignee}
+        known={assignee}
       />
       <ChoiceField
         control={control}
@@ -60,15 +106,8 @@ export function FollowUpFields({
         control={control}
         name="due_date"
         label={t("followUps.fields.dueDate")}
-        optional={planOptional}
+        optional={optional}
         min={today}
-      />
-      <TextField
-        control={control}
-        name="description"
-        kind="multiline"
-        label={t("followUps.fields.description")}
-        optional
       />
     </>
   )

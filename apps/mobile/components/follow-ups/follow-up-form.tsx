@@ -1,14 +1,13 @@
-import {
-  type BranchLabel,
-  type Day,
-  fault,
-  type FollowUpType,
-  type PersonLabel,
-  type Priority,
-} from "@jawla/domain"
+import { fault } from "@jawla/domain"
 import type { ReactNode } from "react"
 import { FormProvider, useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
+import {
+  FollowUpFields,
+  type FollowUpFieldsProps,
+  type FollowUpLabels,
+  type FollowUpValues,
+} from "@/components/follow-ups/follow-up-fields"
 import { OwnedPhotos } from "@/components/photos/owned-photos"
 import { FormScreen } from "@/components/shell/form-screen"
 import { Field } from "@/components/ui/field"
@@ -20,33 +19,18 @@ import { usePhotos } from "@/hooks/use-photos"
 import { useStack } from "@/hooks/use-stack"
 import { AppError } from "@/services/api/app-error"
 
-/** What the forms of items and of requests have in common. */
-export interface FollowUpValues {
-  id: string
-  branch_id: string
-  title: string
-  description?: string
-  priority: Priority
-  assignee_id?: string | null
-  due_date?: Day | null
-}
-
-export interface FollowUpLabels {
-  branch: BranchLabel
-  assignee: PersonLabel | null
-}
-
-interface FollowUpFormProps<Values extends FollowUpValues, Output> {
+interface FollowUpFormProps<Values extends FollowUpValues, Output> extends Omit<
+  FollowUpFieldsProps,
+  "photos"
+> {
   form: DraftForm<Values, Output>
-  type: FollowUpType
   title: string
-  /** From the record being edited, or the visit that the item is raised from. */
-  known?: Partial<FollowUpLabels>
   /** For a new record. One that exists has its photos on its own screen. */
   withPhotos?: boolean
   savedMessage: string
   onSave: (values: Output, labels: FollowUpLabels) => Promise<void>
-  children: ReactNode
+  /** Drawn above the fields. */
+  children?: ReactNode
 }
 
 export function FollowUpForm<Values extends FollowUpValues, Output>(
@@ -65,14 +49,14 @@ export const unnamed = (field: keyof FollowUpValues) =>
 
 function ProvidedForm<Values extends FollowUpValues, Output>({
   form,
-  type,
   title,
-  known,
   withPhotos,
   savedMessage,
   onSave,
   children,
+  ...fields
 }: FollowUpFormProps<Values, Output>) {
+  const { type, known } = fields
   const { t } = useTranslation()
   const format = useFormat()
   const stack = useStack()
@@ -92,6 +76,11 @@ function ProvidedForm<Values extends FollowUpValues, Output>({
     stack.goBack()
   }
 
+  const photoField = (
+    <Field optional label={t("photos.title")}>
+      <OwnedPhotos owner={owner} draft editable withAddTile onAdd={form.keep} />
+    </Field>
+  )
   return (
     <FormScreen
       form={form}
@@ -103,11 +92,7 @@ function ProvidedForm<Values extends FollowUpValues, Output>({
       onSubmit={save}
     >
       {children}
-      {withPhotos && (
-        <Field optional label={t("photos.title")}>
-          <OwnedPhotos owner={owner} draft editable withAddTile onAdd={form.keep} />
-        </Field>
-      )}
+      <FollowUpFields {...fields} photos={withPhotos && photoField} />
     </FormScreen>
   )
 }

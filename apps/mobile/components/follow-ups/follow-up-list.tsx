@@ -17,6 +17,8 @@ interface FollowUpListProps<Row> {
   title: string
   list: PagedList<Row>
   renderRow: (row: Row) => ReactElement
+  /** The chosen tab or chip. */
+  tab: string | undefined
   filters: ListFilter[]
   /** For when no filter is to blame. */
   empty: { icon: IconName; title: string; message: string; offersCreate: boolean }
@@ -29,6 +31,7 @@ export function FollowUpList<Row extends { id: string }>({
   title,
   list,
   renderRow,
+  tab,
   filters,
   empty: { offersCreate, ...empty },
   create,
@@ -78,7 +81,14 @@ export function FollowUpList<Row extends { id: string }>({
         }
       />
       <View className="px-4 pb-1">{children}</View>
-      <PagedRows list={list} renderRow={renderRow} header={settings} empty={nothing} />
+      <PagedRows
+        // Another list starts from its top.
+        key={[tab, ...inUse.map(({ setting }) => setting)].join()}
+        list={list}
+        renderRow={renderRow}
+        header={settings}
+        empty={nothing}
+      />
       <FloatingButton {...create} />
     </Screen>
   )

@@ -35,6 +35,8 @@ export function AlbumView({ photos, startIndex, changes }: AlbumViewProps) {
   const stage = useRef<Stage>(null)
   const [place, setPlace] = useState(startIndex)
   const [magnified, setMagnified] = useState(false)
+  const [pinched, setPinched] = useState(false)
+  const zoomed = magnified || pinched
   const index = Math.min(place, photos.length - 1)
   const photo = photos[index]
 
@@ -47,13 +49,18 @@ export function AlbumView({ photos, startIndex, changes }: AlbumViewProps) {
     stage.current?.turnTo(next)
     setPlace(next)
     setMagnified(false)
+    setPinched(false)
   }
+
+  const zoomIn = () => setMagnified(!pinched)
+  const zoomOut = () => step(0)
 
   // React Native's types do not list key events yet.
   const keys = {
     onKeyDown({ nativeEvent: { key } }: { nativeEvent: { key: string } }) {
       const arrow = ARROWS[key]
-      if (key === "+" || key === "=" || key === "-") setMagnified(key !== "-")
+      if (key === "+" || key === "=") zoomIn()
+      else if (key === "-") zoomOut()
       else if (arrow && magnified) stage.current?.pan(...arrow)
       else if (arrow) step(direction === "rtl" ? -arrow[0] : arrow[0])
     },
@@ -82,6 +89,7 @@ export function AlbumView({ photos, startIndex, changes }: AlbumViewProps) {
         index={index}
         magnified={magnified}
         onTurn={setPlace}
+        onPinched={setPinched}
       />
       <PhotoTrouble photo={photo} onRetake={allowed?.retake} />
       <View className="flex-row justify-center gap-6 py-3">
@@ -89,9 +97,9 @@ export function AlbumView({ photos, startIndex, changes }: AlbumViewProps) {
           <ViewerButton icon="chevron-left" label={t("photos.previous")} onPress={() => step(-1)} />
         )}
         <ViewerButton
-          icon={magnified ? "zoom-out" : "zoom-in"}
-          label={t(magnified ? "photos.zoomOut" : "photos.zoomIn")}
-          onPress={() => setMagnified(!magnified)}
+          icon={zoomed ? "zoom-out" : "zoom-in"}
+          label={t(zoomed ? "photos.zoomOut" : "photos.zoomIn")}
+          onPress={zoomed ? zoomOut : zoomIn}
         />
         {several && (
           <ViewerButton icon="chevron-right" label={t("photos.next")} onPress={() => step(1)} />

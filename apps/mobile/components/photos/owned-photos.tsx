@@ -33,7 +33,13 @@ export function OwnedPhotos({
   }
 
   return (
-    <PhotoGrid {...grid} photos={photos} showUploaded={editable} album={{ owner, draft, editable }}>
+    <PhotoGrid
+      {...grid}
+      photos={photos}
+      showUploaded={editable}
+      draft={draft}
+      album={{ owner, draft, editable }}
+    >
       {Array.from({ length: preparing }, (_, index) => (
         <PreparingTile key={index} size={grid.size} />
       ))}

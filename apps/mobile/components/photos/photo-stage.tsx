@@ -13,6 +13,7 @@ import { useLanguage } from "@/context/language"
 import type { PhotoView } from "@/services/sync/views/types"
 
 const MAGNIFICATION = 2.5
+const MAX_SCALE = 4
 const PAN_STEP = 80
 
 export interface Stage {
@@ -28,10 +29,12 @@ interface PhotoStageProps {
   /** Zoomed by a button or a key. The gallery zooms by gesture only, so another view takes over. */
   magnified: boolean
   onTurn: (index: number) => void
+  /** A gesture has zoomed in, or all the way out again. */
+  onPinched: (pinched: boolean) => void
 }
 
 /** Pinch or double-tap to zoom, swipe sideways to step, and swipe down to close. */
-export function PhotoStage({ ref, photos, index, magnified, onTurn }: PhotoStageProps) {
+export function PhotoStage({ ref, photos, index, magnified, onTurn, onPinched }: PhotoStageProps) {
   const { direction } = useLanguage()
   const gallery = useRef<GalleryRefType>(null)
   const magnifier = useRef<ResumableZoomRefType>(null)
@@ -56,7 +59,7 @@ export function PhotoStage({ ref, photos, index, magnified, onTurn }: PhotoStage
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       {room && current && magnified && (
-        <ResumableZoom ref={magnifier} extendGestures minScale={MAGNIFICATION}>
+        <ResumableZoom ref={magnifier} extendGestures minScale={MAGNIFICATION} maxScale={MAX_SCALE}>
           <FullPhoto photo={current} room={room} inView />
         </ResumableZoom>
       )}
@@ -73,6 +76,9 @@ export function PhotoStage({ ref, photos, index, magnified, onTurn }: PhotoStage
           gap={16}
           rtl={direction === "rtl"}
           tapOnEdgeToItem={false}
+          maxScale={MAX_SCALE}
+          onZoomBegin={() => onPinched(true)}
+          onZoomEnd={() => onPinched(false)}
           onIndexChange={onTurn}
           onSwipe={(towards) => towards === "down" && closePhotoFlow()}
         />

@@ -29,14 +29,14 @@ interface ThumbnailProps {
   number: number
   total: number
   size?: TileSize
-  showUploaded?: boolean
+  marked: boolean
   onPress: () => void
 }
 
-export function Thumbnail({ photo, number, total, size, showUploaded, onPress }: ThumbnailProps) {
+export function Thumbnail({ photo, number, total, size, marked, onPress }: ThumbnailProps) {
   const { t } = useTranslation()
   const state = photoState(photo)
-  const mark = state !== "uploaded" || showUploaded ? MARKS[state] : null
+  const mark = marked ? MARKS[state] : null
   const name = t("photos.position", { number, total })
   return (
     <Pressable

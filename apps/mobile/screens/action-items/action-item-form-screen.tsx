@@ -1,9 +1,7 @@
 import { actionItemWorkflow, criteriaOf, type Criterion } from "@jawla/domain"
 import { useTranslation } from "react-i18next"
 import { EditGate } from "@/components/follow-ups/edit-gate"
-import { AppHeader } from "@/components/shell/app-header"
-import { QueryState } from "@/components/ui/query-state"
-import { Screen } from "@/components/ui/screen"
+import { WhenLoaded } from "@/components/manage/when-loaded"
 import { useActionItem } from "@/hooks/use-action-items"
 import { useAnswer, useLateWork } from "@/hooks/use-answers"
 import { usePhotos } from "@/hooks/use-photos"
@@ -38,18 +36,15 @@ interface FromVisitProps {
 function FromVisit({ visitId, criterionId, late }: FromVisitProps) {
   const { t } = useTranslation()
   const query = useVisit(visitId)
-  if (!query.data) {
-    return (
-      <Screen>
-        <AppHeader title={t("actionItems.new")} />
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    )
-  }
-  const { visit, template } = query.data
-  const criterion = criteriaOf(template).find(({ id }) => id === criterionId)
-  if (!criterion) return <NewItemForm visit={visit} />
-  return <FromCriterion visit={visit} criterion={criterion} late={late} />
+  return (
+    <WhenLoaded title={t("actionItems.new")} query={query}>
+      {({ visit, template }) => {
+        const criterion = criteriaOf(template).find(({ id }) => id === criterionId)
+        if (!criterion) return <NewItemForm visit={visit} />
+        return <FromCriterion visit={visit} criterion={criterion} late={late} />
+      }}
+    </WhenLoaded>
+  )
 }
 
 interface FromCriterionProps {

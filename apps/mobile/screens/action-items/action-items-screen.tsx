@@ -66,6 +66,7 @@ export function ActionItemsScreen({ route, navigation }: ScreenProps<"ActionItem
             onPress={() => selection.select(item.id)}
           />
         )}
+        tab={scope}
         filters={scope === "to_verify" ? [byBranch, byDueDate] : [byBranch, byStatus, byDueDate]}
         empty={{
           icon: scope === "to_verify" ? "check-circle" : "flag",

@@ -1,7 +1,6 @@
 import { type ActionItem, effectiveEdits, newActionItemSchema } from "@jawla/domain"
 import { useState } from "react"
 import { useTranslation } from "react-i18next"
-import { FollowUpFields } from "@/components/follow-ups/follow-up-fields"
 import { FollowUpForm } from "@/components/follow-ups/follow-up-form"
 import { useActionItemActions } from "@/hooks/use-action-items"
 import { useDraftForm } from "@/hooks/use-draft-form"
@@ -30,8 +29,6 @@ export function EditItemForm({ item }: EditItemFormProps) {
       onSave={(values, { assignee }) =>
         edit(item.id, effectiveEdits(asOpened, values), { assignee: assignee ?? undefined })
       }
-    >
-      <FollowUpFields known={item} />
-    </FollowUpForm>
+    />
   )
 }

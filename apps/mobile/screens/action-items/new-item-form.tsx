@@ -10,8 +10,8 @@ import { useEffect, useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { FindingCard, type FindingView } from "@/components/follow-ups/finding-card"
-import { FollowUpFields } from "@/components/follow-ups/follow-up-fields"
-import { FollowUpForm, type FollowUpLabels, unnamed } from "@/components/follow-ups/follow-up-form"
+import type { FollowUpLabels } from "@/components/follow-ups/follow-up-fields"
+import { FollowUpForm, unnamed } from "@/components/follow-ups/follow-up-form"
 import { useFormat } from "@/context/format"
 import { useServices } from "@/context/services"
 import { useActionItemActions } from "@/hooks/use-action-items"
@@ -91,10 +91,10 @@ export function NewItemForm({ branchId, visit, finding, fromLateWork }: NewItemF
       known={visit}
       withPhotos={!fromLateWork}
       savedMessage={t("actionItems.raised")}
+      onPickBranch={suggestAssignee}
       onSave={save}
     >
       {finding && <FindingCard finding={finding} />}
-      <FollowUpFields known={visit} onPickBranch={suggestAssignee} />
     </FollowUpForm>
   )
 }

@@ -10,7 +10,6 @@ import { useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { EditGate } from "@/components/follow-ups/edit-gate"
-import { FollowUpFields } from "@/components/follow-ups/follow-up-fields"
 import { FollowUpForm } from "@/components/follow-ups/follow-up-form"
 import { ChoiceField } from "@/components/ui/choice-field"
 import { useServices } from "@/context/services"
@@ -73,6 +72,7 @@ function RequestForm({ request, branchId, firstType = "task" }: RequestFormProps
       type="request"
       title={t(request ? `requests.edit.${type}` : "requests.new")}
       known={request}
+      afterTitle={type === "maintenance" && <CategoryField />}
       withPhotos={!request}
       savedMessage={t(request ? "followUps.saved" : `requests.raised.${type}`)}
       onSave={(values, labels) =>
@@ -89,9 +89,6 @@ function RequestForm({ request, branchId, firstType = "task" }: RequestFormProps
           options={REQUEST_TYPES.map((value) => ({ value, label: t(`requests.types.${value}`) }))}
         />
       )}
-      <FollowUpFields known={request} planOptional>
-        {type === "maintenance" && <CategoryField />}
-      </FollowUpFields>
     </FollowUpForm>
   )
 }

@@ -43,6 +43,7 @@ export function RequestsScreen({ route, navigation }: ScreenProps<"Requests">) {
             onPress={() => selection.select(request.id)}
           />
         )}
+        tab={type}
         filters={[byBranch, byStatus]}
         empty={{
           icon: "tool",
