@@ -51,11 +51,12 @@ export async function setUpField(criteria: object[] = optionalCriteria(4)) {
 
   const answerIdAt = (index: number) => answerId(visit.id, criteriaOf(template)[index].id)
 
-  /** The names that the pictures were made with, read from the stored bytes. */
+  /** The name that a picture was made with, read from its stored bytes. */
+  const nameOf = async (photo) => nameOfPicture(await server.photos.read(photo.storage_key))
+
   async function picturesOf(ownerId: string) {
     const photos = server.store.photos.where((photo) => photo.owner_id === ownerId)
-    const files = await Promise.all(photos.map((photo) => server.photos.read(photo.storage_key)))
-    return files.map(nameOfPicture).sort()
+    return (await Promise.all(photos.map(nameOf))).sort()
   }
 
   return {
@@ -74,6 +75,7 @@ export async function setUpField(criteria: object[] = optionalCriteria(4)) {
       answerAt: (index: number) => server.store.answers.get(answerIdAt(index)),
       picturesAt: (index: number) => picturesOf(answerIdAt(index)),
       picturesOf,
+      nameOf,
     },
   }
 }

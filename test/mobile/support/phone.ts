@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto"
-import type { AxiosAdapter } from "axios"
+import axios, { type AxiosAdapter } from "axios"
 import { createAccount } from "@/services/account/account"
 import type { DeviceServices } from "@/services/device/device-services"
 import { createRecordingCrashReporter } from "../../stand-ins/crash-reporter"
@@ -10,12 +10,15 @@ import { createMemoryFiles } from "./memory-files"
 import { createMemoryStorage } from "./memory-storage"
 
 interface PhoneOptions {
-  adapter: AxiosAdapter
+  adapter?: AxiosAdapter
   apiUrl?: string
   now?: () => number
 }
 
 export type Phone = ReturnType<typeof createPhone>
+
+export const httpAdapter: AxiosAdapter = (config) =>
+  axios.getAdapter("http")({ ...config, proxy: false })
 
 function listenTo<Listener>(listeners: Set<Listener>, listener: Listener) {
   listeners.add(listener)
@@ -23,7 +26,7 @@ function listenTo<Listener>(listeners: Set<Listener>, listener: Listener) {
 }
 
 /** A device that runs the shipped services, without their screens, and can kill them. */
-export function createPhone({ adapter, apiUrl = "", now = Date.now }: PhoneOptions) {
+export function createPhone({ adapter = httpAdapter, apiUrl = "", now = Date.now }: PhoneOptions) {
   const storage = createMemoryStorage()
   const files = createMemoryFiles()
   const camera = createCamera(files.cache)

@@ -29,6 +29,19 @@ function subjectScreen(phone: Phone, subject: Subject) {
     retry: () => phone.workspace.sync.retry(id),
     discard: () => discardUnsent(phone.workspace, id),
     removePhoto: (photoId: string) => removePhoto(phone.workspace, photoId),
+
+    untilSynced: () =>
+      new Promise<void>((resolve, reject) => {
+        const { queue, signals } = phone.workspace
+        const stop = signals.on(`subject:${id}`, check)
+        function check() {
+          if (queue.stateOf(id) === "pending") return
+          stop()
+          if (queue.has(id)) reject(new Error(queueRowOf(phone.workspace, id).failure.code))
+          else resolve()
+        }
+        check()
+      }),
   }
 }
 

@@ -1,8 +1,9 @@
 import { answerId, photoSchema } from "@jawla/domain"
 import { AppError, errorCodeOf } from "@/services/api/app-error"
-import { emptyAnswer, knownAnswers } from "@/services/sync/state/answers"
-import { photoKey } from "@/services/sync/state/keys"
-import type { EntryOf, OwnedPhoto } from "@/services/sync/state/records"
+import { fetchSubject } from "@/services/sync/fetching/fetch-subject"
+import { ensureAnswer } from "@/services/sync/state/answers"
+import { photoKey, subjectOfOwner } from "@/services/sync/state/keys"
+import type { AnswerOwner, EntryOf, OwnedPhoto } from "@/services/sync/state/records"
 import type { SyncContext } from "@/services/sync/sync-context"
 
 const receiptSchema = photoSchema.pick({ id: true, storage_key: true })
@@ -18,6 +19,15 @@ async function formOf({ photoFiles }: SyncContext, { id, owner, taken_at }: Owne
   return form
 }
 
+/** The server found no answer to hang a photo on. Throws unless it can still be given one. */
+async function provideAnswer(context: SyncContext, owner: AnswerOwner) {
+  await fetchSubject(context, subjectOfOwner(owner))
+  if (context.copies.record("visit", owner.visit_id)?.status === "completed") {
+    throw new AppError("visit_completed", { status: 409 })
+  }
+  ensureAnswer(context, owner)
+}
+
 async function upload(context: SyncContext, entry: EntryOf<"photo">) {
   const { api, copies, queue } = context
   const { owner } = entry.photo
@@ -25,14 +35,7 @@ async function upload(context: SyncContext, entry: EntryOf<"photo">) {
     await api.post("/photos", receiptSchema, await formOf(context, entry.photo))
   } catch (error) {
     if (errorCodeOf(error) !== "not_found" || owner.type !== "answer") throw error
-    // The server has no answer to hang it on. A completed visit will take none.
-    if (copies.record("visit", owner.visit_id)?.status === "completed") {
-      throw new AppError("visit_completed", { status: 409 })
-    }
-    const { confirmed, unsent } = knownAnswers(context, owner)
-    if (confirmed) throw error
-    if (!unsent) queue.put({ kind: "answer", answer: emptyAnswer(owner) })
-    return
+    return provideAnswer(context, owner)
   }
   copies.put({ kind: "photo", photo: entry.photo })
   queue.remove(entry)

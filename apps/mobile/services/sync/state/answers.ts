@@ -7,7 +7,7 @@ export const BLANK_ANSWER = { value: null, rating: null, observation: "" } as co
 
 const BEFORE_ANY_EDIT = new Date(0).toISOString()
 
-/** Owns the photos of an unanswered criterion. It loses to any real answer from another device. */
+/** It loses to any real answer, such as one that another device has sent. */
 export function emptyAnswer({ visit_id, criterion_id }: AnswerOwner): Answer {
   const id = answerId(visit_id, criterion_id)
   return { id, visit_id, criterion_id, ...BLANK_ANSWER, updated_at: BEFORE_ANY_EDIT }
@@ -19,4 +19,10 @@ export function knownAnswers({ queue, copies }: LocalData, owner: AnswerOwner) {
   const confirmed = copies.find("answer", key)?.answer
   const edited = unsent?.updated_at === BEFORE_ANY_EDIT ? undefined : unsent
   return { unsent, confirmed, latest: edited ?? confirmed ?? unsent }
+}
+
+/** A photo needs an answer as its owner, even on a criterion that has not been answered. */
+export function ensureAnswer(local: LocalData, owner: AnswerOwner) {
+  if (!knownAnswers(local, owner).latest)
+    local.queue.put({ kind: "answer", answer: emptyAnswer(owner) })
 }

@@ -28,7 +28,9 @@ export type Backup = Awaited<ReturnType<typeof startBackup>>
 /** Mirrors unsent records, and the visits, items and requests that they belong to, in files. */
 export async function startBackup({ store, folder, hasUnsentWork }: BackupOptions) {
   // A kill may have left any file behind its record, so none is trusted at launch.
-  const mirrored = new Map<string, StoredRecord>((await folder.names()).map((key) => [key, {}]))
+  const mirrored = new Map<string, StoredRecord | "unknown">(
+    (await folder.names()).map((key) => [key, "unknown"]),
+  )
   const outdated = new Set(mirrored.keys())
   let timer: ReturnType<typeof setTimeout> | undefined
   let stopped = false
@@ -42,13 +44,22 @@ export async function startBackup({ store, folder, hasUnsentWork }: BackupOption
       : undefined
   }
 
+  async function isFiled(key: string, record: StoredRecord) {
+    return JSON.stringify(await folder.read(key)) === JSON.stringify(record)
+  }
+
   async function mirror(key: string) {
     const record = wanted(key)
-    if (record === mirrored.get(key)) return
-    mirrored.set(key, {})
-    await (record ? folder.write(key, record) : folder.remove(key))
-    if (record) mirrored.set(key, record)
-    else mirrored.delete(key)
+    const before = mirrored.get(key)
+    if (record === before) return
+    mirrored.set(key, "unknown")
+    if (record) {
+      if (before !== "unknown" || !(await isFiled(key, record))) await folder.write(key, record)
+      mirrored.set(key, record)
+    } else {
+      await folder.remove(key)
+      mirrored.delete(key)
+    }
   }
 
   async function markIntact() {

@@ -1,4 +1,4 @@
-import { emptyAnswer, knownAnswers } from "@/services/sync/state/answers"
+import { ensureAnswer } from "@/services/sync/state/answers"
 import { photoKey } from "@/services/sync/state/keys"
 import type { LocalData } from "@/services/sync/state/local-data"
 import { removePhotoFiles } from "@/services/sync/state/prune"
@@ -11,8 +11,7 @@ export async function queuePhoto(local: LocalData, photo: OwnedPhoto) {
   const { owner } = photo
   if (owner.type === "answer") {
     withdrawRefusedSubmit(local, owner.visit_id)
-    if (!knownAnswers(local, owner).latest)
-      local.queue.put({ kind: "answer", answer: emptyAnswer(owner) })
+    ensureAnswer(local, owner)
   }
   await local.queue.add({ kind: "photo", photo })
 }
