@@ -79,11 +79,10 @@ export function useDraftForm<Input extends FieldValues, Output>({
     async submit(save: (values: Output) => Promise<unknown>) {
       if (saving.current) return
       saving.current = true
-      await form.handleSubmit(
-        (values) => save(values).then(markSaved, showFailure),
-        haptics.error,
-      )()
-      saving.current = false
+      const saveValid = (values: Output) => save(values).then(markSaved, showFailure)
+      await form
+        .handleSubmit(saveValid, haptics.error)()
+        .finally(() => (saving.current = false))
     },
     isSaving: () => saving.current,
     /** Stores the form now, even untouched: Android may end the app behind the camera. */

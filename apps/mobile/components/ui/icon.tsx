@@ -29,7 +29,7 @@ export function Icon({ name, size = "md", tone = "default", className }: IconPro
       aria-hidden
       allowFontScaling={false}
       className={cn(
-        "shrink-0 text-center font-icon web:select-none",
+        "shrink-0 text-center font-icon web:select-none web:[direction:inherit]",
         SIZES[size],
         TEXT_TONES[tone],
         POINTS_ALONG_THE_LINE.test(name) && "mirrored:[transform:scaleX(-1)]",

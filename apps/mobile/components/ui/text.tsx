@@ -5,7 +5,8 @@ import { TEXT_TONES } from "@/components/ui/tones"
 import { inOwnDirection } from "@/lib/bidi"
 import { cn } from "@/lib/cn"
 
-const textClasses = cva("page-aligned", {
+// As on a phone: a text's margins follow the page, and each of its paragraphs follows its words.
+const textClasses = cva("page-aligned web:[direction:inherit] web:[unicode-bidi:plaintext]", {
   variants: {
     // Arabic's ascenders, descenders and vowel marks need taller lines.
     variant: {

@@ -15,7 +15,7 @@ export const TEXT_TONES = {
 export type Tone = keyof typeof TEXT_TONES
 
 export const WASHES: Record<StatusTone, string> = {
-  neutral: "bg-muted",
+  neutral: "bg-muted-foreground/10",
   success: "bg-success/15",
   warning: "bg-warning/15",
   info: "bg-info/15",
