@@ -24,4 +24,11 @@ function project(platform) {
   }
 }
 
-module.exports = { projects: ["ios", "android"].map(project), testTimeout: 180_000, maxWorkers: 2 }
+module.exports = {
+  projects: ["ios", "android"].map(project),
+  globalSetup: "./compile-styles.cjs",
+  testTimeout: 180_000,
+  // A running app always has timers set, and a phone never asks it to stop.
+  forceExit: true,
+  maxWorkers: 2,
+}

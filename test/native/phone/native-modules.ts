@@ -1,4 +1,5 @@
 // Replaces what would reach native code, with each library's own mock where it ships one.
+import "@shopify/flash-list/jestSetup"
 import "react-native-gesture-handler/jestSetup"
 
 jest.mock("expo-file-system", () => require("./file-system"))
@@ -52,4 +53,10 @@ jest.mock("@react-native-firebase/crashlytics", () => ({
   recordError: jest.fn(),
   setUserId: jest.fn(),
   setAttribute: jest.fn(),
+}))
+// Its set-up gives rows a size, which they need, but also swaps the list for an export it lacks.
+jest.dontMock("@shopify/flash-list")
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
 }))
