@@ -14,7 +14,6 @@ export const branches: ArabicFor<typeof english> = {
     highest_score: "الأعلى درجة",
   },
   inactive: "غير نشط",
-  noScore: "لم يُقيَّم بعد",
   ownScores: "الدرجات من زياراتك فقط",
   latestScore: "آخر درجة",
   ownLatestScore: "درجة زيارتك الأخيرة",
@@ -46,7 +45,8 @@ export const branches: ArabicFor<typeof english> = {
     latest: "آخر {{number}}",
     all: "الكل ({{number}})",
   },
-  planned: "الزيارات المقررة",
+  planned: "الزيارات المجدولة",
+  nonePlanned: "لا توجد زيارات مجدولة.",
   history: {
     title: "سجل الزيارات",
     ownTitle: "سجل زياراتك",
@@ -64,7 +64,7 @@ export const branches: ArabicFor<typeof english> = {
     action: "تعطيل الفرع",
     title: "تعطيل هذا الفرع؟",
     message:
-      "لن تُجدول له زيارات جديدة. يبقى سجله وزياراته المقررة وأعماله المفتوحة، ويمكنك إعادة تفعيله.",
+      "لن تُجدول له زيارات جديدة. يبقى سجله وزياراته المجدولة وأعماله المفتوحة، ويمكنك إعادة تفعيله.",
     confirm: "تعطيل",
     done: "تم تعطيل الفرع",
   },

@@ -124,8 +124,8 @@ export const templates: ArabicFor<typeof english> = {
     faults_one: "موضع واحد يحتاج إلى تصحيح.",
     faults_two: "موضعان يحتاجان إلى تصحيح.",
     faults_few: "{{count}} مواضع تحتاج إلى تصحيح.",
-    faults_many: "{{count}} موضعًا يحتاج إلى تصحيح.",
-    faults_other: "{{count}} موضع يحتاج إلى تصحيح.",
+    faults_many: "{{count}} موضعًا تحتاج إلى تصحيح.",
+    faults_other: "{{count}} موضع تحتاج إلى تصحيح.",
     showFault: "عرض",
   },
   conflict: {
@@ -136,8 +136,8 @@ export const templates: ArabicFor<typeof english> = {
       "نُشر هذا الإصدار أو أُرشف في أثناء تعديلك له. يمكنك حفظ عملك في مسودة للإصدار التالي.",
     theirs: "نسخة الزميل",
     mine: "نسختك",
-    keepTheirs: "اعتماد نسخة الزميل",
-    keepMine: "اعتماد نسختي",
+    keepTheirs: "إبقاء نسخة الزميل",
+    keepMine: "إبقاء نسختي",
     carryOver: "حفظ في الإصدار التالي",
   },
   picker: {

@@ -11,7 +11,6 @@ export const branches = {
     highest_score: "Highest score",
   },
   inactive: "Inactive",
-  noScore: "No score yet",
   ownScores: "Scores from your own visits",
   latestScore: "Latest score",
   ownLatestScore: "Score of your latest visit",
@@ -44,6 +43,7 @@ export const branches = {
     all: "All {{number}}",
   },
   planned: "Planned visits",
+  nonePlanned: "No visits are planned.",
   history: {
     title: "Visit history",
     ownTitle: "Your visits",

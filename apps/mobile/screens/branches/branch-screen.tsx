@@ -2,21 +2,21 @@ import { type Branch, canAdminister } from "@jawla/domain"
 import { useQueryClient } from "@tanstack/react-query"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
+import { ConnectionNotice } from "@/components/manage/connection-notice"
 import { RecordHeading } from "@/components/manage/record-heading"
 import { AppHeader } from "@/components/shell/app-header"
-import { Column, Columns } from "@/components/ui/columns"
+import { Badge } from "@/components/ui/badge"
 import { Fact } from "@/components/ui/fact"
 import { IconButton } from "@/components/ui/icon-button"
 import { QueryState } from "@/components/ui/query-state"
 import { Screen } from "@/components/ui/screen"
 import { ScrollBody } from "@/components/ui/scroll-body"
-import { Badge } from "@/components/ui/badge"
 import { useFormat } from "@/context/format"
 import { useProfile } from "@/context/session"
 import { useBranch } from "@/hooks/use-branches"
 import { useStack } from "@/hooks/use-stack"
 import type { ScreenProps } from "@/lib/routes"
-import { BranchActions, DeactivateBranch } from "@/screens/branches/branch-actions"
+import { DeactivateBranch, ReactivateBranch } from "@/screens/branches/branch-actions"
 import { BranchOpenWork } from "@/screens/branches/branch-open-work"
 import { BranchTrend } from "@/screens/branches/branch-trend"
 import { BranchVisits } from "@/screens/branches/branch-visits"
@@ -69,17 +69,12 @@ function BranchPage({ branch }: { branch: Branch }) {
           tone={branch.manager ? "default" : "muted"}
         />
       </View>
-      {administers && <BranchActions branch={branch} />}
+      {administers && <ConnectionNotice />}
+      {administers && !branch.active && <ReactivateBranch id={branch.id} />}
       <BranchTrend branch={branch} />
-      <Columns>
-        <Column>
-          <BranchVisits branchId={branch.id} />
-        </Column>
-        <Column>
-          <BranchOpenWork branchId={branch.id} />
-        </Column>
-      </Columns>
-      {administers && branch.active && <DeactivateBranch branch={branch} />}
+      <BranchVisits branchId={branch.id} maySchedule={administers && branch.active} />
+      <BranchOpenWork branchId={branch.id} />
+      {administers && branch.active && <DeactivateBranch id={branch.id} />}
     </ScrollBody>
   )
 }

@@ -6,11 +6,17 @@ import { Text } from "@/components/ui/text"
 import { useFormat } from "@/context/format"
 import { cn } from "@/lib/cn"
 import { TrendLine } from "@/screens/branches/trend-line"
-import { labelledEvery, PLOT_HEIGHT, trendScale } from "@/screens/branches/trend-scale"
+import {
+  labelledEvery,
+  PLOT_HEIGHT,
+  scoreLabelHeight,
+  trendScale,
+} from "@/screens/branches/trend-scale"
 
 const AXIS_WIDTH = 28
 const SCORE_WIDTH = 40
-const DATE_WIDTH = 80
+const DATE_WIDTH = 92
+const MARGIN = 32
 const LABEL_HEIGHT = 20
 
 // Time runs left to right in both languages. A phone goes by the style, a browser by `dir`.
@@ -32,11 +38,12 @@ export function TrendChart({ label, points }: TrendChartProps) {
   const { rules, heightOf } = trendScale(points.map(({ score }) => score))
 
   const last = points.length - 1
-  const margin = last === 0 ? width / 2 : DATE_WIDTH / 3
+  const margin = last === 0 ? width / 2 : MARGIN
   const spacing = last === 0 ? width : (width - 2 * margin) / last
   const xOf = (index: number) => margin + index * spacing
   const hasDate = labelledEvery(points.length, spacing, DATE_WIDTH)
-  const hasScore = (index: number) => spacing >= SCORE_WIDTH || index === last
+  const showsScores = spacing >= SCORE_WIDTH
+  const heights = points.map(({ score }) => heightOf(score))
 
   return (
     <View {...LEFT_TO_RIGHT} className="pb-8 pt-7">
@@ -56,10 +63,7 @@ export function TrendChart({ label, points }: TrendChartProps) {
         ))}
         {width > 0 && (
           <>
-            <TrendLine
-              heights={points.map(({ score }) => heightOf(score))}
-              {...{ width, margin, spacing }}
-            />
+            <TrendLine heights={heights} width={width} margin={margin} spacing={spacing} />
             <View role="list" aria-label={label} className="absolute inset-0">
               {points.map(({ visit_id, completed_at, score }, index) => (
                 <View
@@ -73,8 +77,8 @@ export function TrendChart({ label, points }: TrendChartProps) {
                   className="absolute inset-y-0"
                   style={{ left: xOf(index) - SCORE_WIDTH / 2, width: SCORE_WIDTH }}
                 >
-                  {hasScore(index) && (
-                    <Label strong text={format.score(score)} y={heightOf(score) + 16} />
+                  {showsScores && (
+                    <Label strong text={format.score(score)} y={scoreLabelHeight(heights, index)} />
                   )}
                   {hasDate(index) && (
                     <Label text={format.date(completed_at)} y={-18} width={DATE_WIDTH} />

@@ -43,11 +43,6 @@ export function TrendLine({ heights, width, margin, spacing }: TrendLineProps) {
         hideDataPoints={spacing < DOT_RADIUS * 3}
         dataPointsColor={foreground}
         dataPointsRadius={DOT_RADIUS}
-        areaChart
-        startFillColor={foreground}
-        endFillColor={foreground}
-        startOpacity={0.1}
-        endOpacity={0}
       />
     </View>
   )

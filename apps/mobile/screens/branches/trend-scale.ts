@@ -2,6 +2,7 @@ const TOP_SCORE = 100
 const BANDS = 4
 // Leaves each band a multiple of 5.
 const FLOOR_STEP = 20
+const LABEL_OFFSET = 16
 
 export const PLOT_HEIGHT = 160
 
@@ -21,4 +22,12 @@ export function trendScale(scores: readonly number[]) {
 export function labelledEvery(count: number, spacing: number, labelWidth: number) {
   const stride = Math.ceil(labelWidth / spacing)
   return (index: number) => (count - 1 - index) % stride === 0
+}
+
+/** Above its point, or beneath one in a dip, where the line would run through it. */
+export function scoreLabelHeight(heights: readonly number[], index: number): number {
+  const height = heights[index] ?? 0
+  const around = ((heights[index - 1] ?? height) + (heights[index + 1] ?? height)) / 2
+  const beneath = around - height > LABEL_OFFSET && height > 1.5 * LABEL_OFFSET
+  return height + (beneath ? -LABEL_OFFSET : LABEL_OFFSET)
 }

@@ -6,19 +6,19 @@ import type { ScreenProps } from "@/lib/routes"
 import { blankDraft } from "@/screens/templates/editor/draft"
 import { Editor } from "@/screens/templates/editor/editor"
 import { EditorProvider, useKeptWork } from "@/screens/templates/editor/editor-context"
-import { workOn } from "@/screens/templates/editor/editor-state"
+import { type Work, workOn } from "@/screens/templates/editor/editor-state"
 
 export function TemplateEditorScreen({ route: { params } }: ScreenProps<"TemplateEditor">) {
   const name = `template-${params?.id ?? "new"}`
   return <Opening key={name} name={name} id={params?.id} />
 }
 
-/** Interrupted work comes first, and opens with no connection. */
+/** Unsaved work comes first, and opens with no connection. */
 function Opening({ name, id }: { name: string; id: string | undefined }) {
   const { newId } = useServices()
   const kept = useKeptWork(name)
   if (kept === undefined) return null
-  if (id && !kept) return <FromServer name={name} id={id} />
+  if (id && !kept?.unsaved) return <FromServer name={name} id={id} kept={kept} />
   return (
     <EditorProvider
       name={name}
@@ -29,12 +29,13 @@ function Opening({ name, id }: { name: string; id: string | undefined }) {
   )
 }
 
-function FromServer({ name, id }: { name: string; id: string }) {
+/** Of kept work that was all saved, only the place in it still matters. */
+function FromServer({ name, id, kept }: { name: string; id: string; kept: Work | null }) {
   const { t } = useTranslation()
   return (
     <WhenLoaded title={t("templates.editDraft")} query={useTemplate(id)}>
       {(template) => (
-        <EditorProvider name={name} start={() => workOn(template)}>
+        <EditorProvider name={name} start={() => ({ ...kept, ...workOn(template) })}>
           <Editor />
         </EditorProvider>
       )}

@@ -40,9 +40,9 @@ export function CriterionForm({ criterion }: { criterion: CriterionDraft }) {
             value,
             label: t(`templates.answerTypes.${value}`),
           }))}
-          className="shrink grow basis-56"
+          className="shrink grow basis-52"
         />
-        <View className="shrink grow basis-56 flex-row gap-4">
+        <View className="shrink grow basis-52 flex-row gap-4">
           {isRating && (
             <TextField
               control={control}
@@ -65,7 +65,7 @@ export function CriterionForm({ criterion }: { criterion: CriterionDraft }) {
           />
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2">
         {DEMANDS.map((name) => (
           <SwitchField
             key={name}
@@ -73,7 +73,7 @@ export function CriterionForm({ criterion }: { criterion: CriterionDraft }) {
             name={name}
             label={t(`templates.fields.${name}`)}
             hint={t(`templates.hints.${name}`)}
-            className="shrink grow basis-56"
+            className="shrink grow basis-52 rounded-control border border-border px-3.5 py-2"
           />
         ))}
       </View>

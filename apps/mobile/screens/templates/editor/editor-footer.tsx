@@ -26,14 +26,14 @@ export function EditorFooter() {
         label={t("templates.editor.saveDraft")}
         busy={saving.busy === "save"}
         onPress={() => isFitFor("save") && saving.save()}
-        className="min-w-32 grow"
+        className="grow basis-[8rem]"
       />
       <Button
         label={t("templates.editor.publish")}
         busy={saving.busy === "publish"}
         disabled={saving.busy === "save"}
         onPress={() => isFitFor("publish") && setQuestion("open")}
-        className="min-w-32 grow"
+        className="grow basis-[8rem]"
       />
       <ConfirmDialog
         open={question === "open"}

@@ -1,10 +1,11 @@
 import { type NavigationAction, usePreventRemove } from "@react-navigation/native"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { DiscardDialog } from "@/components/ui/discard-dialog"
 import { ListDetail } from "@/components/ui/list-detail"
 import { Screen } from "@/components/ui/screen"
 import { useStack } from "@/hooks/use-stack"
+import { useFitsTwoPanes } from "@/hooks/use-width-class"
 import {
   useEditor,
   useEditorState,
@@ -21,6 +22,14 @@ export function Editor() {
   const selectedId = useEditorState(
     ({ draft, sectionId }) => draft.sections.find(({ id }) => id === sectionId)?.id,
   )
+  const firstId = useEditorState(({ draft }) => draft.sections[0]?.id)
+  const twoPanes = useFitsTwoPanes()
+
+  // Beside the outline there is room for a section, so one is always open.
+  useEffect(() => {
+    if (twoPanes && firstId && !selectedId) openSection(firstId)
+  }, [twoPanes, firstId, selectedId, openSection])
+
   return (
     <Screen>
       <ListDetail

@@ -1,4 +1,4 @@
-import { publishFaults, templateDraftSchema } from "@jawla/domain"
+import { fault, type Locale, publishFaults, templateDraftSchema } from "@jawla/domain"
 import type { Draft } from "@/screens/templates/editor/draft"
 
 /** A draft may be saved incomplete, but not published so. */
@@ -14,8 +14,9 @@ export interface Fault {
   message: string
 }
 
-function place(draft: Draft, path: string, message: string): Fault {
-  const steps = path.split(".")
+function place(draft: Draft, path: string, message: string, locale: Locale): Fault {
+  // Either language would do, so the reader is asked for their own.
+  const steps = (message === fault("one_language") ? path.replace(/ar$/, locale) : path).split(".")
   const section = draft.sections[Number(steps[1])]
   const criterion = section?.criteria[Number(steps[3])]
   return {
@@ -28,7 +29,7 @@ function place(draft: Draft, path: string, message: string): Fault {
 }
 
 /** What the server would refuse, by its own checks. */
-export function faultsOf(draft: Draft, purpose: Purpose): Fault[] {
+export function faultsOf(draft: Draft, purpose: Purpose, locale: Locale): Fault[] {
   const { data: cleaned = draft, error } = templateDraftSchema.safeParse(draft)
   const byPath = {
     ...Object.fromEntries(
@@ -36,5 +37,5 @@ export function faultsOf(draft: Draft, purpose: Purpose): Fault[] {
     ),
     ...(purpose === "publish" && publishFaults(cleaned)),
   }
-  return Object.entries(byPath).map(([path, message]) => place(draft, path, message))
+  return Object.entries(byPath).map(([path, message]) => place(draft, path, message, locale))
 }

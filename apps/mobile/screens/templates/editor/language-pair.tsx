@@ -39,7 +39,7 @@ export function LanguagePair<
           direction={directionOf(language)}
           label={t(`templates.fields.${pair}_${language}`)}
           onFocus={focusTaken}
-          className="shrink grow basis-56"
+          className="shrink grow basis-52"
         />
       ))}
     </View>

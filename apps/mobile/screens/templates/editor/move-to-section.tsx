@@ -19,7 +19,7 @@ export function MoveToSection({ onChoose }: { onChoose: (sectionId: string) => v
   const title = t("templates.editor.moveToSection")
   return (
     <>
-      <IconButton icon="corner-up-right" label={title} onPress={() => setOpen(true)} />
+      <IconButton icon="folder" label={title} onPress={() => setOpen(true)} />
       <Sheet open={open} title={title} holds="rows" onClose={() => setOpen(false)}>
         {open &&
           others.map((section) => (

@@ -1,5 +1,6 @@
 import { replaceEqualDeep } from "@tanstack/react-query"
 import { useEffect, useRef } from "react"
+import { useLanguage } from "@/context/language"
 import { haptics } from "@/lib/haptics"
 import { useEditorStore } from "@/screens/templates/editor/editor-context"
 import { faultsOf, type Purpose } from "@/screens/templates/editor/faults"
@@ -9,13 +10,14 @@ const PAUSE_MS = 300
 
 export function useFaultCheck() {
   const store = useEditorStore()
+  const { locale } = useLanguage()
   const lastPurpose = useRef<Purpose>("save")
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined
     const checkAgain = () =>
       store.setState(({ draft, faults }) => ({
-        faults: replaceEqualDeep(faults, faultsOf(draft, lastPurpose.current)),
+        faults: replaceEqualDeep(faults, faultsOf(draft, lastPurpose.current, locale)),
       }))
     const unsubscribe = store.subscribe(({ draft, faults }, before) => {
       if (draft === before.draft || faults.length === 0) return
@@ -26,12 +28,12 @@ export function useFaultCheck() {
       unsubscribe()
       clearTimeout(timer)
     }
-  }, [store])
+  }, [store, locale])
 
   /** Whether the draft is fit for the purpose. If not, marks every fault and opens the first. */
   return (purpose = lastPurpose.current): boolean => {
     lastPurpose.current = purpose
-    const faults = faultsOf(store.getState().draft, purpose)
+    const faults = faultsOf(store.getState().draft, purpose, locale)
     store.setState({ faults })
     const [first] = faults
     if (!first) return true
