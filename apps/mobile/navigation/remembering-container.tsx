@@ -15,7 +15,8 @@ import { type Palette, PALETTES } from "@/lib/theme"
 import { links } from "@/navigation/links"
 import { navigationRoot } from "@/navigation/stack"
 
-export const PLACE_DRAFT = "navigation"
+const PLACE_DRAFT = "navigation"
+const FIRST_SCREEN = { routes: [{ name: "Main" }] }
 
 /** Names and params only. The navigators rebuild the rest, and drop screens that are no longer theirs. */
 const placeSchema: z.ZodType<InitialState> = z.object({
@@ -49,8 +50,9 @@ export function RememberingContainer({ children }: { children: ReactNode }) {
     void drafts
       .read(PLACE_DRAFT)
       .then((kept) => setStart({ place: placeSchema.safeParse(kept).data }))
-    // Runs on a sign-out, after which the app starts afresh, and never on a kill.
-    return () => drafts.forget(PLACE_DRAFT)
+    // Runs on a sign-out or a crash, never on a kill. Forgetting the place would not do: the link
+    // that the app was launched with would open again, and may be what crashed.
+    return () => drafts.keep(PLACE_DRAFT, FIRST_SCREEN)
   }, [drafts])
 
   if (!start) return null

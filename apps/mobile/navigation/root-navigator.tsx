@@ -3,23 +3,15 @@ import { CrashBoundary } from "@/components/shell/crash-boundary"
 import { DeadEnd } from "@/components/shell/dead-end"
 import { DirectedView } from "@/components/ui/directed-view"
 import { ToastHost } from "@/components/ui/toast"
-import { useDrafts } from "@/context/drafts"
 import { useServices } from "@/context/services"
 import { useAccount, useSession } from "@/context/session"
 import { AccountStack } from "@/navigation/account-stack"
 import { MainDrawer } from "@/navigation/main-drawer"
-import { PLACE_DRAFT, RememberingContainer } from "@/navigation/remembering-container"
+import { RememberingContainer } from "@/navigation/remembering-container"
 
 export function RootNavigator() {
   const { crashes } = useServices()
-  const drafts = useDrafts()
   const { left, right } = useSafeAreaInsets()
-
-  function handleCrash(code: string) {
-    crashes.reportError(code)
-    // Or every launch would reopen the screen that crashes.
-    drafts.forget(PLACE_DRAFT)
-  }
 
   return (
     // The same on both sides, since a mirrored phone swaps left and right but its notch stays put.
@@ -27,7 +19,7 @@ export function RootNavigator() {
       className="flex-1 overflow-hidden"
       style={{ marginHorizontal: Math.max(left, right) }}
     >
-      <CrashBoundary onCrash={handleCrash}>
+      <CrashBoundary onCrash={(code) => crashes.reportError(code)}>
         <SessionScreens />
       </CrashBoundary>
       <ToastHost />

@@ -44,7 +44,11 @@ export function BottomFrame({ tall, onClose, children }: FrameProps) {
   const [room, setRoom] = useState(0)
   const maxHeight = room - top - MARGIN - GRABBER_HEIGHT
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+    // A browser would scroll the sheet's container to reach a button focused while it is still rising.
+    <View
+      className="flex-1 web:*:!overflow-clip"
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+    >
       <Backdrop onClose={onClose} />
       {room > 0 && (
         <BottomSheet

@@ -19,6 +19,7 @@ export const common: ArabicFor<typeof english> = {
   save: "حفظ",
   search: "بحث",
   seeAll: "عرض الكل",
+  seeAllOf: "عرض الكل ({{total}})",
   filters: "تصفية",
   filtersInUse: "تصفية، المفعّل منها: {{number}}",
   clearFilters: "مسح التصفية",

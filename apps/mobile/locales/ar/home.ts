@@ -7,7 +7,6 @@ export const home: ArabicFor<typeof english> = {
   newVisit: "زيارة جديدة",
   exactly: "{{number}}",
   moreThan: "{{number}}+",
-  seeAllOf: "عرض الكل ({{total}})",
   counts: {
     my_open_items: "إجراءاتي المفتوحة",
     items_to_verify: "بانتظار التحقق",

@@ -16,6 +16,7 @@ export const common = {
   save: "Save",
   search: "Search",
   seeAll: "See all",
+  seeAllOf: "See all ({{total}})",
   filters: "Filters",
   filtersInUse: "Filters: {{number}} in use",
   clearFilters: "Clear filters",

@@ -4,7 +4,6 @@ export const home = {
   newVisit: "New visit",
   exactly: "{{number}}",
   moreThan: "{{number}}+",
-  seeAllOf: "See all ({{total}})",
   counts: {
     my_open_items: "My open action items",
     items_to_verify: "Items to verify",

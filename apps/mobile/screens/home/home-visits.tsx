@@ -1,8 +1,8 @@
 import { addDays } from "@jawla/domain"
 import { useTranslation } from "react-i18next"
-import { Button } from "@/components/ui/button"
 import { Column, Columns } from "@/components/ui/columns"
 import { Section } from "@/components/ui/section"
+import { SeeAllButton } from "@/components/ui/see-all-button"
 import { Text } from "@/components/ui/text"
 import { VisitRow } from "@/components/visits/visit-row"
 import { useStack } from "@/hooks/use-stack"
@@ -62,21 +62,16 @@ function VisitGroup({ name, visits, total, filters }: VisitGroupProps) {
   const { t } = useTranslation()
   const { navigate } = useStack()
   const title = t(`home.groups.${name}`)
-  const seeAll = total ? t("home.seeAllOf", { total: cappedCount(t, total) }) : t("common.seeAll")
   return (
     <Section
       rows
       title={title}
       action={
         visits.length > 0 && (
-          <Button
-            variant="ghost"
-            size="sm"
-            endIcon="chevron-right"
-            label={seeAll}
-            aria-label={t("common.labelledValue", { label: title, value: seeAll })}
+          <SeeAllButton
+            section={title}
+            total={total ? cappedCount(t, total) : undefined}
             onPress={() => navigate("Visits", filters)}
-            className="-me-3 gap-1"
           />
         )
       }
