@@ -10,7 +10,7 @@ interface Drawing {
 
 let drawnSoFar = 0
 
-/** Each has a colour of its own, and carries a location as a camera's picture does. */
+/** Each has a colour of its own under a black top edge, and a location, as a camera adds. */
 export function drawPhoto({
   width = 640,
   height = 480,
@@ -19,7 +19,9 @@ export function drawPhoto({
 }: Drawing = {}) {
   const shade = ++drawnSoFar
   const background = { r: (shade * 67) % 251, g: (shade * 101) % 241, b: (shade * 149) % 239 }
-  return sharp({ create: { width, height, channels: 3, background } })
+  const top = Math.round(height / 10)
+  return sharp({ create: { width, height: height - top, channels: 3, background } })
+    .extend({ top })
     .withMetadata({ orientation })
     .withExifMerge({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "24/1 42/1 0/1" } })
     .toFormat(format)

@@ -65,10 +65,15 @@ export function driveApp(device: Device, locale: Locale, size: Size) {
       }, path)
     },
 
+    /** Presses a button that goes away once its work is saved, and waits for that. */
+    async save(name: string) {
+      await controls.tap(name)
+      await expect(controls.button(name)).toBeHidden()
+    },
+
     /** Opens the picker with this label, and takes the choice that holds these words. */
     async pick(label: string, choice: string) {
-      const name = new RegExp(`^${containing(`${label}:`).source}`)
-      await controls.button(name).click()
+      await controls.picker(label).click()
       const option = dialog.find("radio", containing(choice))
       await option.click()
       await expect(option).toBeHidden()

@@ -30,6 +30,8 @@ export function controlsIn(scope: Page | Locator) {
     button: (name: Name) => find("button", name),
     /** A list's row, by some of what it says. */
     row: (...parts: string[]) => find("button", containing(...parts)),
+    /** A field that opens a sheet. Its name is its label and then its value. */
+    picker: (label: string) => find("button", new RegExp(`^${UNSEEN}${pattern(`${label}:`)}`)),
     text: (text: Name) => scope.getByText(exactly(text)).filter({ visible: true }),
     tap: (name: Name) => find("button", name).click(),
     fill: (label: Name, value: string) => field(label).fill(value),
