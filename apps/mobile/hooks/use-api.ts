@@ -127,11 +127,16 @@ export function useApiMutation<Result, Input = void>(
   const api = useApi()
   const session = useSession()
   const client = useQueryClient()
+
+  function refetch() {
+    for (const root of changes) void client.invalidateQueries({ queryKey: [root] })
+    if (session.status === "signed_in") void session.workspace.sync.fetchAhead()
+  }
+
   return useMutation<Result, AppError, Input>({
     mutationFn: (input) => send(api, input),
-    onSuccess: () => {
-      for (const root of changes) void client.invalidateQueries({ queryKey: [root] })
-      if (session.status === "signed_in") void session.workspace.sync.fetchAhead()
-    },
+    onSuccess: refetch,
+    // A conflict means that the screen shows a record as it no longer is.
+    onError: (error) => error.status === 409 && refetch(),
   })
 }
