@@ -1,7 +1,6 @@
-import { type NavigationAction, usePreventRemove } from "@react-navigation/native"
-import { useEffect, useState } from "react"
+import { useEffect } from "react"
 import { type FieldValues, useFormState } from "react-hook-form"
-import { DiscardDialog } from "@/components/ui/discard-dialog"
+import { LeaveGuard } from "@/components/shell/leave-guard"
 import type { DraftForm } from "@/hooks/use-draft-form"
 import { useStack } from "@/hooks/use-stack"
 
@@ -12,7 +11,7 @@ export interface DiscardGuardProps<Values extends FieldValues, Output> {
   onDiscard?: () => void
 }
 
-/** Asks before any way out of the screen (Back, a swipe, the menu) drops what was entered. */
+/** A form's `LeaveGuard`. Its draft goes when the screen does. */
 export function DiscardGuard<Values extends FieldValues, Output>({
   form,
   alsoDirty = false,
@@ -20,8 +19,6 @@ export function DiscardGuard<Values extends FieldValues, Output>({
 }: DiscardGuardProps<Values, Output>) {
   const stack = useStack()
   const { isDirty } = useFormState({ control: form.control })
-  const [wayOut, setWayOut] = useState<NavigationAction | null>(null)
-
   const unsaved = isDirty || alsoDirty
   const { forgetDraft } = form
 
@@ -31,16 +28,10 @@ export function DiscardGuard<Values extends FieldValues, Output>({
     [unsaved, stack, forgetDraft],
   )
 
-  usePreventRemove(unsaved, ({ data }) => {
-    if (form.isSaving()) stack.dispatch(data.action)
-    else setWayOut(data.action)
-  })
-
-  function leave() {
+  function discard() {
     onDiscard?.()
     form.discard()
-    if (wayOut) stack.dispatch(wayOut)
   }
 
-  return <DiscardDialog open={wayOut !== null} onConfirm={leave} onClose={() => setWayOut(null)} />
+  return <LeaveGuard unsaved={unsaved} isSaving={() => form.isSaving()} onDiscard={discard} />
 }

@@ -1,6 +1,7 @@
 import { type ComponentPropsWithRef, type ReactNode, useState } from "react"
 import { TextInput, View } from "react-native"
 import { useLanguage } from "@/context/language"
+import { usePalette } from "@/hooks/use-palette"
 import { textDirection } from "@/lib/bidi"
 import { cn } from "@/lib/cn"
 
@@ -16,6 +17,7 @@ export interface InputProps extends ComponentPropsWithRef<typeof TextInput> {
 /** Unless its direction is fixed, what is typed keeps its own and lines up with the page. */
 export function Input({ label, direction, invalid, start, end, className, ...props }: InputProps) {
   const page = useLanguage().direction
+  const palette = usePalette()
   const [focused, setFocused] = useState(false)
   // Unlike a text, an input keeps its left and right in a mirrored layout.
   const textAlign = (direction ?? page) === "rtl" ? "right" : "left"
@@ -36,6 +38,7 @@ export function Input({ label, direction, invalid, start, end, className, ...pro
       <TextInput
         aria-label={label}
         aria-invalid={invalid}
+        placeholderTextColor={palette["muted-foreground"]}
         textAlignVertical={tall ? "top" : "center"}
         {...props}
         onFocus={(event) => {
@@ -49,7 +52,7 @@ export function Input({ label, direction, invalid, start, end, className, ...pro
         style={[{ writingDirection, textAlign }, props.style]}
         className={cn(
           // No line height: iOS sets the text of an input that has one off its centre.
-          "min-h-12 min-w-0 flex-1 px-3.5 py-2.5 font-normal text-[1rem] text-foreground placeholder:text-muted-foreground web:outline-none",
+          "min-h-12 min-w-0 flex-1 px-3.5 py-2.5 font-normal text-[1rem] text-foreground web:outline-none",
           props.multiline && "max-h-60 py-3 web:[field-sizing:content]",
           tall && "min-h-24",
         )}
