@@ -8,6 +8,8 @@ export const SIZES = {
 }
 export type Size = keyof typeof SIZES
 
+// A page that a route has served counts as a public site, and the test's backend is on loopback.
+const REACH_LOOPBACK = "local-network-access"
 // Chromium logs every request that fails or is refused, even one that the app expects and handles.
 const EXPECTED_FAILURE = /^Failed to load resource: (net::|.* status of (401|409|422))/
 
@@ -19,7 +21,7 @@ export async function openDevice(browser: Browser, apiUrl: string, locale: Local
     locale: locale === "ar" ? "ar-SA" : "en-GB",
     timezoneId: "Asia/Riyadh",
     reducedMotion: "reduce",
-    permissions: ["camera"],
+    permissions: ["camera", REACH_LOOPBACK],
   })
   await context.addInitScript((url) => Object.assign(window, { JAWLA_API_URL: url }), apiUrl)
   // A development server would reload the page whenever a file is saved.
@@ -49,10 +51,7 @@ export async function openDevice(browser: Browser, apiUrl: string, locale: Local
       await context.setOffline(true)
     },
 
-    async goOnline() {
-      await context.setOffline(false)
-      await context.unroute(appFiles)
-    },
+    goOnline: () => context.setOffline(false),
 
     /** Ends the app with no warning, and launches it again. */
     async restart() {
@@ -61,7 +60,7 @@ export async function openDevice(browser: Browser, apiUrl: string, locale: Local
 
     async denyCamera() {
       await context.clearPermissions()
-      await context.grantPermissions([])
+      await context.grantPermissions([REACH_LOOPBACK])
     },
 
     async close() {
