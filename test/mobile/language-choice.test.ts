@@ -4,14 +4,18 @@ import { createLanguageChoice } from "@/services/language-choice"
 
 const settled = () => new Promise((resolve) => setTimeout(resolve))
 
-async function launch({ deviceLocale = "en", stored = new Map() } = {}) {
+async function launch({ deviceLocale = "en", stored = new Map(), resumed } = {}) {
   const storage = {
     getItem: async (key) => stored.get(key) ?? null,
     setItem: async (key, value) => void stored.set(key, value),
   }
   const direction = { apply: vi.fn(async () => {}) }
-  const workspace = { flush: vi.fn(async () => {}) }
-  const session = createStore(() => ({ status: "signed_out" }))
+  const workspace = { flush: vi.fn(async () => {}), api: { get: async () => resumed.onServer } }
+  const session = createStore(() =>
+    resumed
+      ? { status: "signed_in", profile: resumed.onDevice, workspace }
+      : { status: "signed_out" },
+  )
   const connection = createStore(() => ({ online: true }))
   async function updateProfile(change) {
     if (!connection.getState().online) throw new Error("offline")
@@ -31,7 +35,10 @@ async function launch({ deviceLocale = "en", stored = new Map() } = {}) {
     workspace,
     shown: language.shown.getState,
     choose: (locale) => language.choose(locale).then(settled),
-    signIn: (profile) => settled(session.setState({ status: "signed_in", profile, workspace })),
+    signIn(profile) {
+      session.setState({ status: "signed_out" })
+      return settled(session.setState({ status: "signed_in", profile, workspace }))
+    },
     setOnline: (online) => settled(connection.setState({ online })),
   }
 }
@@ -79,6 +86,19 @@ test("a choice made offline reaches the profile on reconnecting, and a later one
   const next = await launch({ stored: app.stored })
   await next.signIn({ ...profile, locale: "en" })
   expect(next.shown()).toBe("en")
+})
+
+test.each([
+  ["a stale copy of the profile does not undo a choice", "ar"],
+  ["a choice made on another device shows from the next launch", "en"],
+])("%s", async (_name, onServer) => {
+  const first = await launch()
+  await first.signIn({ id: "omar", locale: "en" })
+  await first.choose("ar")
+
+  const resumed = { onDevice: { id: "omar", locale: "en" }, onServer: { locale: onServer } }
+  expect((await launch({ stored: first.stored, resumed })).shown()).toBe("ar")
+  expect((await launch({ stored: first.stored, resumed })).shown()).toBe(onServer)
 })
 
 test("one person's unsent choice is not given to the next at that tablet", async () => {

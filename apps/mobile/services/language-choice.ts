@@ -1,4 +1,4 @@
-import { type Locale, LOCALES } from "@jawla/domain"
+import { type Locale, LOCALES, type Profile, profileSchema } from "@jawla/domain"
 import * as z from "zod"
 import { createStore } from "zustand/vanilla"
 import { directionOf } from "@/lib/bidi"
@@ -16,6 +16,9 @@ const choiceSchema = z.object({
 })
 type Choice = z.infer<typeof choiceSchema>
 
+const isUnsentFor = (userId: string, { unsent }: Choice) =>
+  unsent && (unsent.userId ?? userId) === userId
+
 /** The device's language at first; after that the latest explicit choice, here or in the profile. */
 export function createLanguageChoice(
   { storage, direction }: Pick<DeviceServices, "storage" | "direction">,
@@ -24,10 +27,11 @@ export function createLanguageChoice(
 ) {
   const shown = createStore<Locale | null>(() => null)
   const inTurn = takeTurns()
-  const sendInTurn = takeTurns()
+  const askInTurn = takeTurns()
   let choice: Choice = { locale: deviceLocale }
 
-  function signedIn(session = account.session.getState()) {
+  function signedIn() {
+    const session = account.session.getState()
     return session.status === "signed_in" ? session : null
   }
 
@@ -44,23 +48,28 @@ export function createLanguageChoice(
   }
 
   /** A failure is left for the next contact with the server. */
-  function sendToProfile() {
-    sendInTurn(async () => {
-      const sending = choice
-      if (!sending.unsent || sending.unsent.userId !== signedIn()?.profile.id) return
-      await account.updateProfile({ locale: sending.locale })
-      await inTurn(async () => choice === sending && keep({ locale: sending.locale }))
+  function agreeWithProfile() {
+    askInTurn(async () => {
+      const session = signedIn()
+      const was = choice
+      const keepUnlessChanged = (locale: Locale) =>
+        inTurn(async () => choice === was && keep({ locale }))
+      if (!session) return
+
+      if (isUnsentFor(session.profile.id, was)) {
+        await account.updateProfile({ locale: was.locale })
+        await keepUnlessChanged(was.locale)
+      } else if (was.locale !== session.profile.locale) {
+        // The device's copy may be the older one, so the server is asked. Its answer shows from the
+        // next launch: a choice made on another device must not reload this one in mid-visit.
+        await keepUnlessChanged((await session.workspace.api.get("/me", profileSchema)).locale)
+      }
     }).catch(() => {})
   }
 
-  // Only at launch and sign-in: a choice made on another device must not reload this one mid-visit.
-  async function meetProfile() {
-    const profile = signedIn()?.profile
-    if (!profile) return
-    const userId = profile.id
-    const isLater = choice.unsent && (choice.unsent.userId ?? userId) === userId
-    await keep(isLater ? { ...choice, unsent: { userId } } : { locale: profile.locale })
-    sendToProfile()
+  /** A choice that this user's profile has not heard of is later than the profile's. */
+  async function meet({ id: userId, locale }: Profile) {
+    await keep(isUnsentFor(userId, choice) ? { ...choice, unsent: { userId } } : { locale })
   }
 
   async function restore() {
@@ -69,20 +78,23 @@ export function createLanguageChoice(
   }
 
   // Whatever fails on the way, the app is shown in some language.
-  const settle = () => inTurn(() => meetProfile().finally(show)).catch(() => {})
+  function showAfter(step: () => Promise<void>) {
+    inTurn(() => step().finally(show)).then(agreeWithProfile, () => {})
+  }
 
   return {
     shown,
     /** Returns its own undo. */
     start() {
-      inTurn(restore).catch(() => {})
-      void settle()
+      showAfter(restore)
       const stops = [
         account.session.subscribe((now, before) => {
-          if (signedIn(now)?.profile.id !== signedIn(before)?.profile.id) void settle()
+          if (now.status === "signed_in" && before.status === "signed_out")
+            showAfter(() => meet(now.profile))
+          else void inTurn(async () => agreeWithProfile())
         }),
         account.connection.subscribe((now, before) => {
-          if (now.online && !before.online) sendToProfile()
+          if (now.online && !before.online) agreeWithProfile()
         }),
       ]
       return () => stops.forEach((stop) => stop())
@@ -93,7 +105,7 @@ export function createLanguageChoice(
         await signedIn()?.workspace.flush()
         await keep({ locale, unsent: { userId: signedIn()?.profile.id ?? null } })
         await show()
-        sendToProfile()
+        agreeWithProfile()
       }),
   }
 }

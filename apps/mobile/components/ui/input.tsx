@@ -1,5 +1,6 @@
 import { type ComponentPropsWithRef, type ReactNode, useState } from "react"
 import { TextInput, View } from "react-native"
+import { ReadingCopy } from "@/components/ui/reading-copy"
 import { useLanguage } from "@/context/language"
 import { usePalette } from "@/hooks/use-palette"
 import { textDirection } from "@/lib/bidi"
@@ -52,12 +53,19 @@ export function Input({ label, direction, invalid, start, end, className, ...pro
         style={[{ writingDirection, textAlign }, props.style]}
         className={cn(
           // No line height: iOS sets the text of an input that has one off its centre.
-          "min-h-12 min-w-0 flex-1 px-3.5 py-2.5 font-normal text-[1rem] text-foreground web:outline-none",
+          "min-h-12 min-w-0 flex-1 px-3.5 py-2.5 font-normal text-[1rem] text-foreground web:outline-none web:placeholder-shown:text-foreground",
           props.multiline && "max-h-60 py-3 web:[field-sizing:content]",
           tall && "min-h-24",
         )}
       />
       {end}
+      {!focused && !start && !end && (
+        <ReadingCopy
+          text={props.value ?? ""}
+          wraps={props.multiline}
+          againstPage={(direction ?? page) !== page}
+        />
+      )}
     </View>
   )
 }
