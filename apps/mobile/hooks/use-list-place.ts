@@ -16,6 +16,7 @@ export function useListPlace(width: number) {
   const keepBookmark = useKeepBookmark()
   const list = useRef<FlashListRef<Criterion>>(null)
   const inView = useRef<(string | undefined)[]>([])
+  const arriving = useRef<{ index: number } | null>(null)
   const [loaded, setLoaded] = useState(false)
 
   function anchor() {
@@ -28,21 +29,34 @@ export function useListPlace(width: number) {
     keepBookmark(criterionId)
   })
 
-  const showAnchor = useEffectEvent(() => {
+  const showAnchor = useEffectEvent(async () => {
     const anchorId = anchor()
     const index = walk.store.getState().criteria.findIndex(({ id }) => id === anchorId)
-    if (index > 0) void list.current?.scrollToIndex({ index, animated: false })
-    else list.current?.scrollToTop({ animated: false })
+    const target = index > 0 ? { index } : null
+    arriving.current = target
+    if (!target) return list.current?.scrollToTop({ animated: false })
+    await list.current?.scrollToIndex({ index, animated: false })
+    if (arriving.current === target) arriving.current = null
   })
 
   useLayoutEffect(() => headFor(destination.criterionId), [destination])
   useLayoutEffect(() => {
-    if (loaded) showAnchor()
+    if (loaded) void showAnchor()
   }, [destination, width, loaded])
 
   return {
     ref: list,
     onLoad: () => setLoaded(true),
+    // A jump goes by estimated heights, so it is corrected as the rows on the way are measured.
+    onCommitLayoutEffect() {
+      const layout = arriving.current && list.current?.getLayout(arriving.current.index)
+      if (!layout) return
+      list.current?.scrollToOffset({
+        offset: layout.y,
+        animated: false,
+        skipFirstItemOffset: false,
+      })
+    },
     viewabilityConfig: MOSTLY_IN_VIEW,
     onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<Criterion>[] }) {
       if (viewableItems.length === 0) return

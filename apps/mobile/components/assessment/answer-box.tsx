@@ -1,6 +1,7 @@
 import type { AnswerValue } from "@jawla/domain"
 import * as RadioGroup from "@rn-primitives/radio-group"
 import { cva } from "class-variance-authority"
+import type { KeyboardEvent } from "react"
 import { Text } from "@/components/ui/text"
 
 const boxClasses = cva(
@@ -23,14 +24,26 @@ interface AnswerBoxProps {
 }
 
 export function AnswerBox({ option, label, fill, width, onPress }: AnswerBoxProps) {
+  // A browser leaves Space to scroll the page, unless the control is a button.
+  function pressOnSpace(event: KeyboardEvent) {
+    if (event.key !== " ") return
+    event.preventDefault()
+    if (!event.repeat) onPress(option)
+  }
+
   return (
     <RadioGroup.Item
       value={option}
       onPress={() => onPress(option)}
+      onKeyDown={pressOnSpace}
       className={boxClasses({ fill, stretches: width === undefined })}
       style={{ width }}
     >
-      <Text variant="strong" tone={fill === "none" ? "default" : "inverse"} className="text-center">
+      <Text
+        variant={width === undefined ? "strong" : "heading"}
+        tone={fill === "none" ? "default" : "inverse"}
+        className="text-center"
+      >
         {label}
       </Text>
     </RadioGroup.Item>

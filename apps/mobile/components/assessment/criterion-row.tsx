@@ -1,5 +1,4 @@
 import { type Criterion, isAnswered, isFailure, type Verdict } from "@jawla/domain"
-import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import { AnswerControl } from "@/components/assessment/answer-control"
 import { CriterionHeading } from "@/components/assessment/criterion-heading"
@@ -9,14 +8,12 @@ import { EvidenceDigest } from "@/components/assessment/evidence-digest"
 import { ItemLinks } from "@/components/assessment/item-links"
 import { ObservationInput, ObservationText } from "@/components/assessment/observation"
 import { OwnedPhotos } from "@/components/photos/owned-photos"
-import { Badge } from "@/components/ui/badge"
 import { useFormat } from "@/context/format"
 import { useAnswer } from "@/hooks/use-answers"
 import { usePlace, useProgress, useRun } from "@/hooks/use-run"
 import { cn } from "@/lib/cn"
 import { haptics } from "@/lib/haptics"
 import type { CriterionHistory } from "@/services/assessment/history"
-import type { Lack } from "@/services/assessment/progress"
 import { answerOwner } from "@/services/sync/state/keys"
 
 const PAGE_SIDES = 32
@@ -43,10 +40,12 @@ export function CriterionRow({
   const { value, rating, observation } = useAnswer(visitId, id)
   const inUse = usePlace((place) => place.chosenId === id && (besidePane || place.writing))
   const guided = usePlace((place) => place.guided)
-  const lack = useProgress(({ lacks }) => (guided || criterion.photo_required) && lacks.get(id))
+  const lack = useProgress(({ lacks }) =>
+    guided || criterion.photo_required ? lacks.get(id) : undefined,
+  )
 
   const failed = isFailure(criterion, { value, rating }, template.pass_threshold)
-  const gap = guided && lack
+  const gap = guided ? lack : undefined
   const chosen = besidePane && inUse
 
   function answer(pressed: Verdict) {
@@ -57,7 +56,7 @@ export function CriterionRow({
     haptics.select()
   }
 
-  const heading = <CriterionHeading criterion={criterion} />
+  const heading = <CriterionHeading criterion={criterion} gap={gap} />
   return (
     <View
       role="group"
@@ -69,7 +68,6 @@ export function CriterionRow({
           className={cn("absolute inset-y-0 start-0 w-1", chosen ? "bg-primary" : "bg-danger")}
         />
       )}
-      {gap && <GapMark lack={gap} />}
       {besidePane ? (
         <Pressable
           role="button"
@@ -116,17 +114,5 @@ export function CriterionRow({
         offersItem={failed && !items && !earlierItems}
       />
     </View>
-  )
-}
-
-function GapMark({ lack }: { lack: Lack }) {
-  const { t } = useTranslation()
-  return (
-    <Badge
-      tone="danger"
-      icon="alert-circle"
-      label={t(`assessment.gaps.${lack}`)}
-      className="self-start"
-    />
   )
 }

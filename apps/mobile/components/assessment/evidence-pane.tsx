@@ -29,7 +29,7 @@ export function EvidencePane({ historyOf }: EvidencePaneProps) {
     <View
       role="complementary"
       aria-label={t("assessment.evidence.title")}
-      className="w-[361px] border-s border-border"
+      className="w-[31%] max-w-[400px] border-s border-border"
     >
       {criterion ? (
         <ScrollBody className="pt-4">

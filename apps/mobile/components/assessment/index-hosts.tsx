@@ -20,7 +20,7 @@ export function IndexPane({ notes }: IndexPaneProps) {
   const mainAction = useMainAction()
   const submit = useSubmitRun()
   return (
-    <View className="w-1/3 max-w-[272px] border-e border-border">
+    <View className="w-[36%] max-w-72 border-e border-border">
       <ScrollView stickyHeaderIndices={[0]}>
         <RunStatus stacked />
         <View className="p-2">

@@ -35,7 +35,7 @@ export function ItemLinks({ items, caption }: ItemLinksProps) {
             {caption}
           </Text>
         ) : null}
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {item.title}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>

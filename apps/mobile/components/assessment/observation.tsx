@@ -1,7 +1,7 @@
 import { characterCount, LIMITS } from "@jawla/domain"
-import { useEffect, useRef } from "react"
+import { useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Keyboard, Pressable, type TextInput, View } from "react-native"
+import { Keyboard, Pressable, type TextInput, type TextInputProps, View } from "react-native"
 import { IconButton } from "@/components/ui/icon-button"
 import { Input } from "@/components/ui/input"
 import { Text } from "@/components/ui/text"
@@ -45,6 +45,8 @@ export function ObservationInput({ criterionId, focused }: ObservationInputProps
   const { visitId, sheet, walk } = useRun()
   const { observation } = useAnswer(visitId, criterionId)
   const input = useRef<TextInput>(null)
+  // The caret starts after what is already there, and is the typist's from then on.
+  const [caret, setCaret] = useState<TextInputProps["selection"]>({ start: observation.length })
 
   // Not on blur: that comes as a finger lands elsewhere, and would move its target from under it.
   useEffect(() => {
@@ -53,6 +55,11 @@ export function ObservationInput({ criterionId, focused }: ObservationInputProps
     const subscription = Keyboard.addListener("keyboardDidHide", walk.stopWriting)
     return () => subscription.remove()
   }, [focused, walk])
+
+  function begin() {
+    setCaret(undefined)
+    walk.startWriting(criterionId)
+  }
 
   function finish() {
     input.current?.blur()
@@ -68,7 +75,8 @@ export function ObservationInput({ criterionId, focused }: ObservationInputProps
         placeholder={t("assessment.observationPrompt")}
         value={observation}
         onChangeText={(text) => sheet.edit(criterionId, { observation: withinLimit(text) })}
-        onFocus={() => walk.startWriting(criterionId)}
+        selection={caret}
+        onFocus={begin}
         end={
           focused && (
             <IconButton

@@ -7,7 +7,7 @@ import { IconButton } from "@/components/ui/icon-button"
 import { useMainAction, useSubmitRun } from "@/hooks/use-main-action"
 import { usePlace, useRun } from "@/hooks/use-run"
 
-const ARROW_CLASSES = "h-auto min-h-14 rounded-control bg-muted"
+const ARROW_CLASSES = "min-h-14 self-center rounded-control bg-muted"
 
 interface RunFooterProps {
   notes: string

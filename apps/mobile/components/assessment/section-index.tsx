@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import { useShallow } from "zustand/react/shallow"
 import { Icon } from "@/components/ui/icon"
+import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { useFormat } from "@/context/format"
 import { usePlace, useProgress, useRun } from "@/hooks/use-run"
@@ -71,7 +72,7 @@ function SectionEntry({ index, title, onOpen }: SectionEntryProps) {
       aria-current={isOpen}
       onPress={() => onOpen(index)}
       className={cn(
-        "min-h-14 flex-row items-center gap-3 rounded-control p-2 active:opacity-70",
+        "min-h-14 flex-row items-center gap-2.5 rounded-control p-2 active:opacity-70",
         isOpen && "bg-foreground/5",
       )}
     >
@@ -88,9 +89,6 @@ function SectionEntry({ index, title, onOpen }: SectionEntryProps) {
         <Text variant="label" className="w-full">
           {title}
         </Text>
-        <Text variant="caption" tone="muted">
-          {t("common.partOfTotal", { part: answered, total })}
-        </Text>
         {gaps > 0 && (
           <Text variant="caption" tone={gapTone}>
             {t("assessment.index.gaps", { count: gaps })}
@@ -101,6 +99,14 @@ function SectionEntry({ index, title, onOpen }: SectionEntryProps) {
             {t("assessment.index.failed", { count: failed })}
           </Text>
         )}
+      </View>
+      <View className="min-w-10 max-w-[30%] gap-1">
+        <Text variant="caption" tone="muted" className="text-center">
+          {t("common.partOfTotal", { part: answered, total })}
+        </Text>
+        <View aria-hidden>
+          <ProgressBar label={title} value={answered} max={total} className="h-1" />
+        </View>
       </View>
     </Pressable>
   )

@@ -46,11 +46,19 @@ export function ScoreCard({ visit, score }: ScoreCardProps) {
         tone={scoreTone(score, threshold)}
         className="h-2"
       />
-      <View className="flex-row flex-wrap justify-between gap-x-4">
+      {/* The two spacers keep the label beneath the bar's tick, wherever that is. */}
+      <View className="flex-row">
+        <View style={{ flexGrow: threshold }} />
         <Text variant="caption" tone="muted" className="shrink">
-          {score === null ? t("report.noScore") : t("report.threshold", { threshold })}
+          {t("report.threshold", { threshold })}
         </Text>
+        <View style={{ flexGrow: 100 - threshold }} />
       </View>
+      {score === null && (
+        <Text variant="small" tone="muted">
+          {t("report.noScore")}
+        </Text>
+      )}
       {previous && (
         <View className="flex-row flex-wrap items-center gap-x-2">
           <ChangeMark change={scoreChange(score, previous.score)} />

@@ -9,6 +9,7 @@ import { type Row, rowsOf } from "@/components/report/report-rows"
 import { useVisitAnswers } from "@/hooks/use-answers"
 import { useMeasuredWidth } from "@/hooks/use-measured-width"
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh"
+import { cn } from "@/lib/cn"
 import { resultsOf } from "@/services/assessment/results"
 import type { VisitView } from "@/services/sync/views/types"
 
@@ -52,9 +53,12 @@ export function VisitReport({ visit, template, details, onRefresh }: VisitReport
   )
 
   return (
-    <View className="w-full max-w-page flex-1 flex-row gap-4 self-center" onLayout={onLayout}>
+    <View
+      className={cn("flex-1 flex-row border-border", twoColumns && "border-t")}
+      onLayout={onLayout}
+    >
       {twoColumns && (
-        <View className="w-[44%]">
+        <View className="w-[44%] max-w-[440px] border-e border-border">
           <ScrollView contentContainerStyle={padding}>{overview}</ScrollView>
         </View>
       )}

@@ -24,7 +24,7 @@ export const report: ArabicFor<typeof english> = {
   repeat: "مخالفة متكررة",
   plan: "الخطة التصحيحية",
   planProgress: "أُنجز {{finished}} من {{total}}، وتم التحقق من {{verified}}",
-  noItems: "لم يُنشأ أي إجراء تصحيحي.",
+  noItems: "لم يُضف أي إجراء تصحيحي.",
   answers: "جميع الإجابات",
   lateWork: {
     title: "خارج هذا التقرير",

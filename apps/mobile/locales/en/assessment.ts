@@ -52,9 +52,9 @@ export const assessment = {
     left_one: "{{count}} criterion to complete before you submit",
     left_other: "{{count}} criteria to complete before you submit",
     none: "Nothing is missing now. You can submit.",
-    answer: "This needs an answer",
-    photo: "This needs a photo",
-    both: "This needs an answer and a photo",
+    answer: "Needs an answer",
+    photo: "Needs a photo",
+    both: "Needs an answer and a photo",
     next: "Next gap",
   },
   evidence: {

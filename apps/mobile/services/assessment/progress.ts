@@ -11,7 +11,7 @@ import {
 import { createStore } from "zustand/vanilla"
 import { shallow } from "zustand/vanilla/shallow"
 
-const AFTER_THE_TAP_MS = 150
+const AFTER_THE_TAP_MS = 100
 
 export interface AnswerSource {
   answerOf(criterionId: string): Verdict
