@@ -58,6 +58,7 @@ export type ProfileChange = z.infer<typeof profileChangeSchema>
 export const userQuerySchema = pageQuery.extend({
   q: shortText.optional(),
   role: oneOf(ROLES).optional(),
+  branch_id: id.optional(),
   active: queryFlag.optional(),
   /** The language whose alphabet orders the names; by default the caller's own. */
   locale: locale.optional(),
