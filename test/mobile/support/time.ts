@@ -10,7 +10,7 @@ export function controlTime() {
   vi.useRealTimers()
   vi.useFakeTimers({
     now: new Date("2027-03-01T06:00:00Z"),
-    toFake: ["Date", "setTimeout", "clearTimeout", "setInterval", "clearInterval"],
+    toFake: ["Date", "performance", "setTimeout", "clearTimeout", "setInterval", "clearInterval"],
   })
   let readings = 0
   return () => Date.now() + ++readings

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest"
 import { picture } from "../support/camera"
-import { type Field, setUpField } from "../support/field"
+import { type Field, isCall, setUpField } from "../support/field"
 import { DAY, MINUTE, SECOND, settle, wait } from "../support/time"
 
 async function inspect({ runner }: Pick<Field, "runner">) {
@@ -70,6 +70,22 @@ test("with the clock a year ahead, the later edit wins and no completion lies in
 
   expect(onServer.visit().score).toBe(100)
   expect(Date.parse(onServer.visit().completed_at)).toBeLessThan(now())
+})
+
+test("with the clock a year ahead, a request that was held up does not beat the edit after it", async () => {
+  const { phone, link, runner, server, onServer } = await setUpField()
+  await runner.start()
+  await settle()
+  phone.clockError = 365 * DAY
+  link.failNext("timeout", isCall("PUT", /answers/))
+  runner.answer(0, { value: "fail" })
+  await wait(SECOND)
+  runner.answer(0, { value: "pass" })
+  await wait(5 * SECOND)
+
+  const heldUp = link.calls.find(isCall("PUT", /answers/))
+  expect(await server.handle(heldUp)).toMatchObject({ status: 200 })
+  expect(onServer.answerAt(0).value).toBe("pass")
 })
 
 test("a clock known to be a year ahead still dates an offline submit rightly", async () => {

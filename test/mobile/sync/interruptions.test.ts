@@ -47,6 +47,22 @@ test("killed at any point of a visit, the app reopens where it was and all that 
   expect([...stagesMet]).toEqual([0, 1, 2, 3, 4])
 })
 
+test("two kills in a row while the session is being saved do not sign the user out", async () => {
+  const { phone } = await setUpField()
+  for (let first = 0; first < 16; first++) {
+    for (let second = 0; second < 16; second++) {
+      for (const steps of [first, second]) {
+        await phone.restart()
+        phone.running.stepsLeft = steps
+        await settle()
+      }
+      await phone.restart()
+      await settle()
+      expect(phone.session.status).toBe("signed_in")
+    }
+  }
+})
+
 test("when Android ends the app behind the camera, the photo reaches its criterion", async () => {
   const { phone, runner, onServer } = await setUpField()
   await runner.start()

@@ -57,6 +57,10 @@ export async function openWorkspace(options: WorkspaceOptions) {
     clock,
     templates: createTemplates(api, folder("templates")),
     directory: await openDirectory(folder("directory")),
+    async checkClock() {
+      // A token's renewal is the smallest reply that tells the time.
+      while (!clock.isChecked()) await credentials.replace(await credentials.accessToken())
+    },
     profile: () => profile,
     onProfile,
   }

@@ -5,7 +5,7 @@ import { readReply } from "./read-reply"
 
 export type Params = Record<string, string | number | boolean | readonly string[] | undefined>
 
-export interface ApiRequest<Body> {
+interface ApiRequest<Body> {
   method: "GET" | "POST" | "PUT" | "PATCH" | "DELETE"
   path: string
   schema: z.ZodType<Body>

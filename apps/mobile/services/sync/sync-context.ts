@@ -13,6 +13,8 @@ export interface SyncContext extends LocalData {
   clock: ServerClock
   templates: Templates
   directory: Directory
+  /** Asks the server for the time, unless the clock is known to be unchanged. */
+  checkClock(): Promise<void>
   profile(): Profile
   onProfile(profile: Profile): void
 }

@@ -147,7 +147,9 @@ export function createActor(
 
     async take(step) {
       if (!phone.running.alive) await phone.restart()
+      const leaveScreen = phone.workspace.signals.on(`shown:${runner.id}`, () => {})
       await Promise.race([steps[step.kind](step), phone.running.ended])
+      leaveScreen()
     },
 
     /** The faults stop. Nobody taps anything, and netinfo says nothing. */

@@ -1,4 +1,4 @@
-import { type Answer, answerSchema, cleanText, editMatters } from "@jawla/domain"
+import { type Answer, answerSchema, cleanText, editMatters, notAfter } from "@jawla/domain"
 import * as z from "zod"
 import { errorCodeOf } from "@/services/api/app-error"
 import { fetchSubject } from "@/services/sync/fetching/fetch-subject"
@@ -11,8 +11,17 @@ type AnswerEntry = EntryOf<"answer">
 
 const winnersSchema = z.object({ items: z.array(answerSchema) })
 
-export function editsOf(entries: AnswerEntry[]) {
-  return entries.map(({ answer: { visit_id: _visitId, ...edit } }) => edit)
+/**
+ * No edit leaves with a time in the future. The server would date it by its arrival, and a request
+ * that was held up on the way would then beat the edit that followed it.
+ */
+export async function editsOf(context: SyncContext, entries: AnswerEntry[]) {
+  if (entries.length > 0) await context.checkClock()
+  return entries.map((entry) => {
+    const { visit_id: _visitId, updated_at, ...edit } = entry.answer
+    const confirmed = context.copies.find("answer", keyOf(entry))?.answer
+    return { ...edit, updated_at: notAfter(updated_at, context.clock.after(confirmed?.updated_at)) }
+  })
 }
 
 /** The server holds this edit, or a later one. */
@@ -22,7 +31,7 @@ function isSettled({ answer }: AnswerEntry, stored: Answer | undefined): boolean
 }
 
 async function putAnswers(context: SyncContext, visitId: string, entries: AnswerEntry[]) {
-  const body = { answers: editsOf(entries) }
+  const body = { answers: await editsOf(context, entries) }
   const { items } = await context.api.put(`/visits/${visitId}/answers`, winnersSchema, body)
   const winners = new Map(items.map((winner) => [winner.id, winner]))
   for (const entry of entries) {

@@ -34,7 +34,7 @@ export async function sendSubmit(
   const { api, copies, queue } = context
   const { visit_id, completed_at, photo_ids } = submit
   try {
-    const body = { completed_at, photo_ids, answers: editsOf(answers) }
+    const body = { completed_at, photo_ids, answers: await editsOf(context, answers) }
     confirmVisit(context, await api.post(`/visits/${visit_id}/submit`, visitSchema, body))
   } catch (error) {
     if (!(error instanceof AppError) || outcomeOf(error) !== "refused") throw error

@@ -34,6 +34,8 @@ export function openJsonFolder<Data>(files: DocumentFiles, folder: string) {
     write(name: string, data: Data) {
       const text = encode(data)
       return inTurn(async () => {
+        const interrupted = await readFile(nextPath(name))
+        if (interrupted !== undefined) await files.writeText(mainPath(name), encode(interrupted))
         await files.writeText(nextPath(name), text)
         await files.writeText(mainPath(name), text)
         await files.remove(nextPath(name))

@@ -1,5 +1,5 @@
 // What an inspector does to a visit. All of it goes through the queue, online too.
-import { criteriaOf, findGaps, type Instant, scoreOf } from "@jawla/domain"
+import { criteriaOf, findGaps, scoreOf } from "@jawla/domain"
 import { AppError } from "@/services/api/app-error"
 import { emptyAnswer, knownAnswers } from "@/services/sync/state/answers"
 import { submitKey } from "@/services/sync/state/keys"
@@ -9,12 +9,6 @@ import type { SyncContext } from "@/services/sync/sync-context"
 import { answersOf } from "@/services/sync/views/answers"
 import { visitOf } from "@/services/sync/views/details"
 import type { AnswerView, VisitView } from "@/services/sync/views/types"
-
-/** Now, unless a clock that was set back would put that before what has already happened. */
-function stampAfter({ clock }: SyncContext, ...earlier: (Instant | null | undefined)[]): Instant {
-  const floors = earlier.map((instant) => (instant ? Date.parse(instant) + 1 : 1))
-  return new Date(Math.max(Date.parse(clock.now()), ...floors)).toISOString()
-}
 
 function shownVisit(context: SyncContext, visitId: string): VisitView {
   const visit = visitOf(context, visitId)
@@ -42,7 +36,7 @@ export function editAnswer(context: SyncContext, owner: AnswerOwner, change: Par
   if (value === latest.value && rating === latest.rating && observation === latest.observation)
     return
 
-  const updated_at = stampAfter(context, unsent?.updated_at, confirmed?.updated_at)
+  const updated_at = context.clock.after(unsent?.updated_at, confirmed?.updated_at)
   withdrawRefusedSubmit(context, owner.visit_id)
   context.queue.put({
     kind: "answer",
@@ -68,7 +62,7 @@ export async function submitVisit(context: SyncContext, visitId: string) {
   await queue.add({
     kind: "submit",
     visit_id: visitId,
-    completed_at: stampAfter(context, visit.started_at),
+    completed_at: context.clock.after(visit.started_at),
     photo_ids: Object.values(answers).flatMap(({ photos }) => photos.map(({ id }) => id)),
     score: scoreOf(criteria, verdictOf),
   })
