@@ -1,4 +1,6 @@
 import { createRequire } from "node:module"
+// The modules below require this ES module, which only works once it has been imported.
+import "@jawla/domain"
 
 // Node takes the app's package for CommonJS, and finds no named exports in its TypeScript.
 const require = createRequire(import.meta.url)
