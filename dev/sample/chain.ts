@@ -41,6 +41,10 @@ export async function foundChain(stage: Stage, password: string) {
     return { ...branch, risk, manager: people[manager], inspector: people[inspector] }
   })
   await operations.post("/branches", { ...CLOSED_BRANCH, id: randomUUID(), active: false })
+  for (const inspector of [people.omar, people.reem, people.yousef]) {
+    const theirs = Object.values(branches).filter((branch) => branch.inspector === inspector)
+    await operations.patch(`/users/${inspector.id}`, { branch_ids: theirs.map(({ id }) => id) })
+  }
 
   return { stage, operations, people, branches }
 }
