@@ -307,15 +307,16 @@ CREATE INDEX "comments_of_parent" ON "comments" USING btree ("parent_id","serial
 CREATE INDEX "action_items_by_due_date" ON "action_items" USING btree ("org_id","due_date","serial");--> statement-breakpoint
 CREATE INDEX "action_items_by_status" ON "action_items" USING btree ("org_id","status","due_date","serial");--> statement-breakpoint
 CREATE INDEX "action_items_open" ON "action_items" USING btree ("org_id","due_date","serial") WHERE "action_items"."status" in ('open', 'in_progress', 'reopened');--> statement-breakpoint
-CREATE INDEX "action_items_of_assignee" ON "action_items" USING btree ("assignee_id","status");--> statement-breakpoint
-CREATE INDEX "action_items_of_creator" ON "action_items" USING btree ("created_by","status");--> statement-breakpoint
+CREATE INDEX "action_items_unverified" ON "action_items" USING btree ("org_id","due_date","serial") WHERE "action_items"."status" in ('open', 'in_progress', 'done', 'reopened');--> statement-breakpoint
+CREATE INDEX "action_items_of_assignee" ON "action_items" USING btree ("assignee_id","status","branch_id");--> statement-breakpoint
+CREATE INDEX "action_items_of_creator" ON "action_items" USING btree ("created_by","status","branch_id");--> statement-breakpoint
 CREATE INDEX "action_items_of_branch" ON "action_items" USING btree ("branch_id","status");--> statement-breakpoint
 CREATE INDEX "action_items_of_visit" ON "action_items" USING btree ("visit_id");--> statement-breakpoint
 CREATE INDEX "requests_by_age" ON "requests" USING btree ("org_id","created_at","serial");--> statement-breakpoint
 CREATE INDEX "requests_by_status" ON "requests" USING btree ("org_id","status","created_at","serial");--> statement-breakpoint
 CREATE INDEX "requests_open" ON "requests" USING btree ("org_id","created_at","serial") WHERE "requests"."status" in ('open', 'in_progress');--> statement-breakpoint
-CREATE INDEX "requests_of_assignee" ON "requests" USING btree ("assignee_id","status");--> statement-breakpoint
-CREATE INDEX "requests_of_creator" ON "requests" USING btree ("created_by","status");--> statement-breakpoint
+CREATE INDEX "requests_of_assignee" ON "requests" USING btree ("assignee_id","status","branch_id");--> statement-breakpoint
+CREATE INDEX "requests_of_creator" ON "requests" USING btree ("created_by","status","branch_id");--> statement-breakpoint
 CREATE INDEX "requests_of_branch" ON "requests" USING btree ("branch_id","status");--> statement-breakpoint
 CREATE INDEX "photos_of_owner" ON "photos" USING btree ("owner_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "templates_one_draft_and_one_published" ON "templates" USING btree ("family_id","status") WHERE "templates"."status" in ('draft', 'published');--> statement-breakpoint
@@ -328,6 +329,7 @@ CREATE INDEX "visits_by_status" ON "visits" USING btree ("org_id","status","plan
 CREATE INDEX "visits_open" ON "visits" USING btree ("org_id","planned_date","serial") WHERE "visits"."status" in ('scheduled', 'in_progress');--> statement-breakpoint
 CREATE INDEX "visits_by_completion" ON "visits" USING btree ("org_id","completed_at","serial") WHERE "visits"."status" in ('completed');--> statement-breakpoint
 CREATE INDEX "visits_of_inspector" ON "visits" USING btree ("inspector_id","planned_date","serial");--> statement-breakpoint
+CREATE INDEX "visits_of_inspector_at_branch" ON "visits" USING btree ("inspector_id","branch_id","completed_at","serial");--> statement-breakpoint
 CREATE INDEX "visits_of_inspector_open" ON "visits" USING btree ("inspector_id","planned_date","serial") WHERE "visits"."status" in ('scheduled', 'in_progress');--> statement-breakpoint
 CREATE INDEX "visits_of_inspector_completed" ON "visits" USING btree ("inspector_id","completed_at","serial") WHERE "visits"."status" in ('completed');--> statement-breakpoint
 CREATE INDEX "visits_of_branch_completed" ON "visits" USING btree ("branch_id","completed_at","serial") WHERE "visits"."status" in ('completed');

@@ -1,6 +1,6 @@
 // Each filter is no condition at all when the caller has left it out.
 import { searchForm } from "@jawla/domain"
-import { and, eq, gte, inArray, lte, type Placeholder, type SQL, sql } from "drizzle-orm"
+import { and, eq, gte, inArray, lte, type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import type { PgColumn } from "drizzle-orm/pg-core"
 
 export function matches(
@@ -21,6 +21,10 @@ export function mentions(column: PgColumn, search: string | undefined) {
 }
 
 /** One parameter, however many the ids. */
-export function isAmong(column: PgColumn, ids: string[] | Placeholder): SQL {
-  return sql`${column} = any(${sql.param(ids)})`
+export function idArray(ids: string[] | SQLWrapper): SQL {
+  return sql`${Array.isArray(ids) ? sql.param(ids) : ids}::uuid[]`
+}
+
+export function isAmong(column: PgColumn, ids: string[] | SQLWrapper): SQL {
+  return sql`${column} = any(${idArray(ids)})`
 }

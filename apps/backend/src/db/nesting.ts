@@ -75,6 +75,10 @@ export function arrayOf(value: Field, rows: Rows): SQL {
   return sql`array(${select(value, rows)})`
 }
 
+export function distinctOf(arrays: SQL[]): SQL {
+  return sql`array(select distinct unnest(${sql.join(arrays, sql` || `)}))`
+}
+
 export function many<Of extends Field>(value: Of, rows: Rows): SQL<ValueOf<Of>[]> {
   return sql`to_json(${arrayOf(value, rows)})`
 }

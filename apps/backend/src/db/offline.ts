@@ -1,18 +1,19 @@
 import { personSchema, requestWorkflow } from "@jawla/domain"
-import { and, arrayOverlaps, eq, ne, or, sql } from "drizzle-orm"
+import { and, arrayOverlaps, eq, ne, or } from "drizzle-orm"
 import { EARLIEST_DUE, itemDetailJson } from "./action-items"
 import { branchJson } from "./branches"
 import type { Caller } from "./callers"
 import type { Queryable } from "./connection"
+import { idArray, isAmong } from "./filters"
 import { overview } from "./lookups"
-import { columnsIn, jsonObject, many } from "./nesting"
+import { columnsIn, distinctOf, jsonObject, many } from "./nesting"
 import { sortedBy } from "./paging"
 import { LATEST_RAISED, requestDetailJson } from "./requests"
 import { branches } from "./schema/branches"
 import { actionItems, requests } from "./schema/follow-ups"
 import { users } from "./schema/users"
 import { visits } from "./schema/visits"
-import { branchIdsWith, involves, isOpenVisitOf, isUnverified, visitVisibleTo } from "./visibility"
+import { branchIdsOf, involves, isOpenVisitOf, isUnverified, visitVisibleTo } from "./visibility"
 import { toVisitDetail, wholeVisitJson } from "./visit-details"
 import { EARLIEST_PLANNED } from "./visits"
 
@@ -22,7 +23,12 @@ const read = overview("offline", (viewer) => {
     items: and(involves(actionItems, viewer), isUnverified),
     requests: and(involves(requests, viewer), ne(requests.status, requestWorkflow.closedStatus)),
   }
-  const workplaces = branchIdsWith(viewer, own)
+  const workplaces = distinctOf([
+    idArray(viewer.branch_ids),
+    branchIdsOf(visits, own.visits),
+    branchIdsOf(actionItems, own.items),
+    branchIdsOf(requests, own.requests),
+  ])
   const isLikelyAssignee = or(
     arrayOverlaps(users.branch_ids, workplaces),
     eq(users.role, "operations").inlineParams(),
@@ -46,7 +52,7 @@ const read = overview("offline", (viewer) => {
     }),
     branches: many(branchJson(viewer), {
       from: branches,
-      where: sql`${branches.id} = any(${workplaces})`,
+      where: isAmong(branches.id, workplaces),
       orderBy: [branches.code],
     }),
     people: many(jsonObject(columnsIn(personSchema, users)), {

@@ -1,16 +1,11 @@
 // Who sees what: one condition for each resource, shared by its list, its detail and its children.
-import {
-  ACTION_ITEM_STATUSES,
-  actionItemWorkflow,
-  OPEN_VISIT_STATUSES,
-  type Role,
-} from "@jawla/domain"
+import { OPEN_VISIT_STATUSES, type Role } from "@jawla/domain"
 import { and, eq, or, type Placeholder, type SQL, sql } from "drizzle-orm"
-import type { PgColumn } from "drizzle-orm/pg-core"
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core"
 import { isAmong } from "./filters"
-import { anyRow, arrayOf } from "./nesting"
+import { anyRow, arrayOf, distinctOf } from "./nesting"
 import { branches } from "./schema/branches"
-import { actionItems, requests } from "./schema/follow-ups"
+import { actionItems, requests, UNVERIFIED_STATUSES } from "./schema/follow-ups"
 import { photos } from "./schema/photos"
 import { hasStatus } from "./schema/record-parts"
 import { templates } from "./schema/templates"
@@ -34,6 +29,10 @@ function scoped(table: { org_id: PgColumn }, viewer: Viewer, share: SQL | undefi
     : and(sql`(${inOrganization}) is true`, share)
 }
 
+export function branchIdsOf(from: PgTable & { branch_id: PgColumn }, where: SQL | undefined) {
+  return arrayOf(from.branch_id, { from, where })
+}
+
 export function involves(table: typeof actionItems | typeof requests, viewer: Viewer) {
   return or(eq(table.assignee_id, viewer.id), eq(table.created_by, viewer.id))
 }
@@ -42,10 +41,7 @@ export function isOpenVisitOf(viewer: Viewer) {
   return and(eq(visits.inspector_id, viewer.id), hasStatus(visits, OPEN_VISIT_STATUSES))
 }
 
-export const isUnverified = hasStatus(
-  actionItems,
-  ACTION_ITEM_STATUSES.filter((status) => status !== actionItemWorkflow.closedStatus),
-)
+export const isUnverified = hasStatus(actionItems, UNVERIFIED_STATUSES)
 
 export function visitVisibleTo(
   viewer: Viewer,
@@ -59,10 +55,10 @@ export function visitVisibleTo(
 }
 
 export function itemVisibleTo(viewer: Viewer) {
-  const dueBranches = arrayOf(visits.branch_id, { from: visits, where: isOpenVisitOf(viewer) })
+  const dueBranches = branchIdsOf(visits, isOpenVisitOf(viewer))
   const byBranch =
     viewer.role === "inspector"
-      ? and(sql`${actionItems.branch_id} = any(${dueBranches})`, isUnverified)
+      ? and(isAmong(actionItems.branch_id, dueBranches), isUnverified)
       : isAmong(actionItems.branch_id, viewer.branch_ids)
   return scoped(actionItems, viewer, or(involves(actionItems, viewer), byBranch))
 }
@@ -77,27 +73,21 @@ export function templateVisibleTo(viewer: Viewer) {
   return scoped(templates, viewer, anyRow({ from: visits, where: itsVisits }))
 }
 
-/** An array of the viewer's `branch_ids`, and of the branches of the records that these select. */
-export function branchIdsWith(
-  viewer: Viewer,
-  work: Record<"visits" | "items" | "requests", SQL | undefined>,
-): SQL {
-  const lists = [
-    sql`${sql.param(viewer.branch_ids)}::uuid[]`,
-    arrayOf(visits.branch_id, { from: visits, where: work.visits }),
-    arrayOf(actionItems.branch_id, { from: actionItems, where: work.items }),
-    arrayOf(requests.branch_id, { from: requests, where: work.requests }),
-  ]
-  return sql`array(select distinct unnest(${sql.join(lists, sql` || `)}))`
-}
-
 export function branchVisibleTo(viewer: Viewer) {
-  const ids = branchIdsWith(viewer, {
-    visits: visitVisibleTo(viewer),
-    items: involves(actionItems, viewer),
-    requests: involves(requests, viewer),
-  })
-  return scoped(branches, viewer, sql`${branches.id} = any(${ids})`)
+  // One list for each column, since each can then be read from an index alone.
+  const ofFollowUps = [actionItems, requests].flatMap((table) =>
+    [table.assignee_id, table.created_by].map((person) =>
+      branchIdsOf(table, eq(person, viewer.id)),
+    ),
+  )
+  const ofVisits =
+    viewer.role === "inspector" ? [branchIdsOf(visits, eq(visits.inspector_id, viewer.id))] : []
+  const ofWork = distinctOf([...ofVisits, ...ofFollowUps])
+  return scoped(
+    branches,
+    viewer,
+    or(isAmong(branches.id, viewer.branch_ids), isAmong(branches.id, ofWork)),
+  )
 }
 
 /** A photo follows its owner, and whoever sees an action item sees the finding behind it. */

@@ -29,6 +29,8 @@ export const actionItemStatus = pgEnum("action_item_status", ACTION_ITEM_STATUSE
 export const requestType = pgEnum("request_type", REQUEST_TYPES)
 export const requestStatus = pgEnum("request_status", REQUEST_STATUSES)
 
+export const UNVERIFIED_STATUSES = ACTION_ITEM_STATUSES.filter((status) => status !== "verified")
+
 const followUpColumns = () => ({
   id: uuid().primaryKey(),
   serial: serial(),
@@ -84,8 +86,11 @@ export const actionItems = pgTable(
       index("action_items_open")
         .on(table.org_id, ...byDueDate)
         .where(hasStatus(table, OPEN_ITEM_STATUSES)),
-      index("action_items_of_assignee").on(table.assignee_id, table.status),
-      index("action_items_of_creator").on(table.created_by, table.status),
+      index("action_items_unverified")
+        .on(table.org_id, ...byDueDate)
+        .where(hasStatus(table, UNVERIFIED_STATUSES)),
+      index("action_items_of_assignee").on(table.assignee_id, table.status, table.branch_id),
+      index("action_items_of_creator").on(table.created_by, table.status, table.branch_id),
       index("action_items_of_branch").on(table.branch_id, table.status),
       index("action_items_of_visit").on(table.visit_id),
     ]
@@ -112,8 +117,8 @@ export const requests = pgTable(
       index("requests_open")
         .on(table.org_id, ...byAge)
         .where(hasStatus(table, OPEN_REQUEST_STATUSES)),
-      index("requests_of_assignee").on(table.assignee_id, table.status),
-      index("requests_of_creator").on(table.created_by, table.status),
+      index("requests_of_assignee").on(table.assignee_id, table.status, table.branch_id),
+      index("requests_of_creator").on(table.created_by, table.status, table.branch_id),
       index("requests_of_branch").on(table.branch_id, table.status),
     ]
   },

@@ -53,6 +53,11 @@ export const visits = pgTable(
         .on(table.org_id, ...byCompletion)
         .where(completed),
       index("visits_of_inspector").on(table.inspector_id, ...byPlan),
+      index("visits_of_inspector_at_branch").on(
+        table.inspector_id,
+        table.branch_id,
+        ...byCompletion,
+      ),
       index("visits_of_inspector_open")
         .on(table.inspector_id, ...byPlan)
         .where(open),
