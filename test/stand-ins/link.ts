@@ -4,7 +4,7 @@ import { type Call, jsonReply, type Reply } from "./memory-server/messages"
 /** The ways in which a request gets no reply. Only `lost_reply` reaches the server. */
 export type Silence = "offline" | "lost_reply" | "timeout" | "hang"
 /** A number is a proxy's error page with that status; a `Problem` is the API's own refusal. */
-export type Fault = Silence | "wifi_login" | number | Problem
+type Fault = Silence | "wifi_login" | number | Problem
 
 export interface Link {
   /** The round trip. At 0, the link uses no timer. */

@@ -1,6 +1,6 @@
 import type { Finding } from "./findings"
 
-export interface SampleCriterion {
+interface SampleCriterion {
   text_en: string
   text_ar: string
   weight: number

@@ -94,4 +94,9 @@ export function users(test: ContractTest) {
       )
     }
   })
+
+  test("colleagues are found by branch", async ({ managedBranch, manager }) => {
+    const { id } = await managedBranch()
+    expect(await listedIds(manager, `/users?branch_id=${id}`)).toEqual([manager.id])
+  })
 }

@@ -34,10 +34,11 @@ export const userRoutes: Routes = {
     profileView(store, store.users.update(user.id, parse(profileChangeSchema, body))),
 
   "GET /users"(context) {
-    const { q, role, active, locale, ...paging } = parse(userQuerySchema, context.query)
+    const { q, role, active, branch_id, locale, ...paging } = parse(userQuerySchema, context.query)
     const found = users
       .all(context)
       .filter(matching({ role, active }))
+      .filter((user) => !branch_id || user.branch_ids.includes(branch_id))
       .map((user) => userView(context, user))
       .filter((user) => mentions([user.display_name, "email" in user ? String(user.email) : ""], q))
     return page(
