@@ -1,4 +1,3 @@
-import { containing } from "../support/controls"
 import { walk } from "./frame/walk"
 
 walk("users", "operations", async ({ app, t, sample, stop }) => {
@@ -11,7 +10,7 @@ walk("users", "operations", async ({ app, t, sample, stop }) => {
   await app.tap(t("users.invite.action"))
   await app.fill(t("users.fields.display_name"), "أحمد الزهراني")
   await app.fill(t("users.fields.email"), "ahmad@example.com")
-  await app.tap(containing(`${t("users.fields.branches")}:`))
+  await app.picker(t("users.fields.branches")).click()
   await app.dialog.find("checkbox").nth(0).click()
   await app.dialog.find("checkbox").nth(2).click()
   await stop("branch-picker")

@@ -1,4 +1,3 @@
-import { containing } from "../support/controls"
 import { walk } from "./frame/walk"
 
 walk("visits", "operations", async ({ app, t, sample, stop }) => {
@@ -24,10 +23,10 @@ walk("visits", "operations", async ({ app, t, sample, stop }) => {
   await app.openArea("Visits")
   await app.tap(t("visits.schedule.action"))
   await app.pick(t("visits.fields.branch"), app.format.localized(sample.branches.airport, "name"))
-  await app.tap(containing(`${t("visits.fields.template")}:`))
+  await app.picker(t("visits.fields.template")).click()
   await stop("template-picker")
   await app.dialog.find("radio").first().click()
-  await app.tap(containing(`${t("visits.fields.inspector")}:`))
+  await app.picker(t("visits.fields.inspector")).click()
   await stop("person-picker")
   await app.dialog.tap(t("common.close"))
   await app.tap(t("visits.schedule.submit"))

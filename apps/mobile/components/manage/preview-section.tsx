@@ -1,8 +1,7 @@
 import type { ReactElement } from "react"
-import { useTranslation } from "react-i18next"
-import { Button } from "@/components/ui/button"
-import { Section } from "@/components/ui/section"
 import { SectionState } from "@/components/manage/section-state"
+import { Section } from "@/components/ui/section"
+import { SeeAllButton } from "@/components/ui/see-all-button"
 import type { PagedList } from "@/hooks/use-api"
 
 const ROWS_SHOWN = 5
@@ -24,7 +23,6 @@ export function PreviewSection<Row>({
   empty,
   onSeeAll,
 }: PreviewSectionProps<Row>) {
-  const { t } = useTranslation()
   if (list.items.length === 0) {
     return (
       <Section title={title}>
@@ -33,21 +31,7 @@ export function PreviewSection<Row>({
     )
   }
   return (
-    <Section
-      rows
-      title={title}
-      action={
-        <Button
-          variant="ghost"
-          size="sm"
-          endIcon="chevron-right"
-          label={t("common.seeAll")}
-          aria-label={t("common.labelledValue", { label: title, value: t("common.seeAll") })}
-          onPress={onSeeAll}
-          className="-me-3 gap-1"
-        />
-      }
-    >
+    <Section rows title={title} action={<SeeAllButton section={title} onPress={onSeeAll} />}>
       {list.items.slice(0, ROWS_SHOWN).map(renderRow)}
     </Section>
   )

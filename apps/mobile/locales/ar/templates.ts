@@ -99,7 +99,7 @@ export const templates: ArabicFor<typeof english> = {
       moveDown: "نقل القسم إلى أسفل",
       remove: "حذف القسم",
       removeTitle: "حذف هذا القسم؟",
-      removeMessage: "ستُحذف معاييره معه.",
+      removeMessage: "سيُحذف معه ما فيه من معايير.",
     },
     criterion: {
       moveUp: "نقل المعيار إلى أعلى",

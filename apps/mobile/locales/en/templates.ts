@@ -88,7 +88,7 @@ export const templates = {
       moveDown: "Move section down",
       remove: "Delete section",
       removeTitle: "Delete this section?",
-      removeMessage: "Its criteria are deleted with it.",
+      removeMessage: "Any criteria in it are deleted with it.",
     },
     criterion: {
       moveUp: "Move criterion up",

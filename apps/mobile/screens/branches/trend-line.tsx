@@ -5,6 +5,8 @@ import { PLOT_HEIGHT } from "@/screens/branches/trend-scale"
 
 // The room that the chart keeps above its highest value, for a dot there.
 const HEADROOM = 10
+// It keeps none beneath its lowest, so the line is lifted by this much in a taller chart.
+const FOOTROOM = 6
 const DOT_RADIUS = 4
 
 interface TrendLineProps {
@@ -25,10 +27,13 @@ export function TrendLine({ heights, width, margin, spacing }: TrendLineProps) {
   return (
     <View aria-hidden className="pointer-events-none absolute" style={{ top: -HEADROOM, width }}>
       <LineChart
-        data={drawn.map((value, at) => ({ value, spacing: at < drawn.length - 1 ? spacing : 0 }))}
+        data={drawn.map((height, at) => ({
+          value: height + FOOTROOM,
+          spacing: at < drawn.length - 1 ? spacing : 0,
+        }))}
         width={width}
-        height={PLOT_HEIGHT}
-        maxValue={PLOT_HEIGHT}
+        height={PLOT_HEIGHT + FOOTROOM}
+        maxValue={PLOT_HEIGHT + FOOTROOM}
         yAxisExtraHeight={HEADROOM + 1}
         initialSpacing={margin}
         endSpacing={margin}

@@ -1,11 +1,12 @@
 import { type ComponentProps, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { useShallow } from "zustand/react/shallow"
 import { Chips } from "@/components/ui/chips"
 import { Section } from "@/components/ui/section"
 import { AddRow } from "@/screens/templates/editor/add-row"
 import { CriterionRow } from "@/screens/templates/editor/criterion-row"
-import type { CriterionDraft } from "@/screens/templates/editor/draft"
 import { useEditor, useEditorState } from "@/screens/templates/editor/editor-context"
+import { idsOf, sectionOf } from "@/screens/templates/editor/editor-state"
 import { SortableRows } from "@/screens/templates/editor/sortable-rows"
 
 // A sortable list draws all of its rows, so a very long section is shown in parts.
@@ -13,16 +14,14 @@ const PAGE_SIZE = 40
 
 interface CriteriaListProps extends Pick<ComponentProps<typeof SortableRows>, "scrollableRef"> {
   sectionId: string
-  criteria: CriterionDraft[]
 }
 
-export function CriteriaList({ sectionId, criteria, scrollableRef }: CriteriaListProps) {
+export function CriteriaList({ sectionId, scrollableRef }: CriteriaListProps) {
   const { t } = useTranslation()
   const editor = useEditor()
-  const openIndex = useEditorState(({ criterionId }) =>
-    criteria.findIndex(({ id }) => id === criterionId),
-  )
-  const total = criteria.length
+  const ids = useEditorState(useShallow((state) => idsOf(sectionOf(state, sectionId)?.criteria)))
+  const openIndex = useEditorState(({ criterionId = "" }) => ids.indexOf(criterionId))
+  const total = ids.length
   const [chosen, setChosen] = useState(0)
   // The page follows the open criterion, wherever that is added or moved.
   const inView = openIndex >= 0 ? openIndex : Math.min(chosen, Math.max(0, total - 1))
@@ -52,8 +51,8 @@ export function CriteriaList({ sectionId, criteria, scrollableRef }: CriteriaLis
       {total > 0 && (
         <SortableRows
           key={first}
-          rows={criteria.slice(first, first + PAGE_SIZE)}
-          renderRow={(criterion) => <CriterionRow criterion={criterion} />}
+          ids={ids.slice(first, first + PAGE_SIZE)}
+          renderRow={(id) => <CriterionRow id={id} />}
           onMove={(id, index) => editor.moveCriterion(id, first + index)}
           scrollableRef={scrollableRef}
         />

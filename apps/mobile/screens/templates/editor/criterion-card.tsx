@@ -7,6 +7,7 @@ import { useHasRoomFor } from "@/screens/templates/editor/add-row"
 import { CriterionForm } from "@/screens/templates/editor/criterion-form"
 import type { CriterionDraft } from "@/screens/templates/editor/draft"
 import { useEditor, useEditorState } from "@/screens/templates/editor/editor-context"
+import { idsOf, sectionOf } from "@/screens/templates/editor/editor-state"
 import { MoveToSection } from "@/screens/templates/editor/move-to-section"
 import { RowTools } from "@/screens/templates/editor/row-tools"
 import { DragHandle } from "@/screens/templates/editor/sortable-rows"
@@ -17,12 +18,8 @@ export function CriterionCard({ criterion }: { criterion: CriterionDraft }) {
   const editor = useEditor()
   const hasRoom = useHasRoomFor("criteria")
   const { id } = criterion
-  const { index, total } = useEditorState(
-    useShallow(({ draft, sectionId }) => {
-      const criteria = draft.sections.find((section) => section.id === sectionId)?.criteria ?? []
-      return { index: criteria.findIndex((other) => other.id === id), total: criteria.length }
-    }),
-  )
+  const ids = useEditorState(useShallow((state) => idsOf(sectionOf(state)?.criteria)))
+  const index = ids.indexOf(id)
   const name = t("templates.editor.criterionNumber", { number: index + 1 })
   return (
     <View className="px-2 py-2">
@@ -43,7 +40,7 @@ export function CriterionCard({ criterion }: { criterion: CriterionDraft }) {
           <RowTools
             of="criterion"
             index={index}
-            total={total}
+            total={ids.length}
             blank={!criterion.text_ar && !criterion.text_en}
             onMove={(to) => editor.moveCriterion(id, to)}
             onRemove={() => editor.removeCriterion(id)}

@@ -3,19 +3,22 @@ import { Pressable, View } from "react-native"
 import { Text } from "@/components/ui/text"
 import { CriterionSummary } from "@/screens/templates/criterion-summary"
 import { CriterionCard } from "@/screens/templates/editor/criterion-card"
-import type { CriterionDraft } from "@/screens/templates/editor/draft"
 import { useEditor, useEditorState } from "@/screens/templates/editor/editor-context"
+import { sectionOf } from "@/screens/templates/editor/editor-state"
 import { DragHandle } from "@/screens/templates/editor/sortable-rows"
 
 /** Plain text until it is pressed: only one criterion has inputs at a time. */
-export function CriterionRow({ criterion }: { criterion: CriterionDraft }) {
+export function CriterionRow({ id }: { id: string }) {
   const { t } = useTranslation()
   const editor = useEditor()
-  const { id } = criterion
+  const criterion = useEditorState((state) =>
+    sectionOf(state)?.criteria.find((row) => row.id === id),
+  )
   const open = useEditorState(({ criterionId }) => criterionId === id)
   const faults = useEditorState(
     (state) => state.faults.filter(({ partId }) => partId === id).length,
   )
+  if (!criterion) return null
   if (open) return <CriterionCard criterion={criterion} />
   return (
     <View className="flex-row items-start bg-background pe-4">

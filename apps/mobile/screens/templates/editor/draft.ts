@@ -8,7 +8,7 @@ export const headingSchema = templateDraftSchema.omit({ sections: true, revision
 export const sectionTitleSchema = sectionSchema.omit({ id: true, criteria: true })
 export const criterionSchema = sectionSchema.shape.criteria.element
 
-export type Heading = Required<z.input<typeof headingSchema>>
+type Heading = Required<z.input<typeof headingSchema>>
 export type SectionTitle = Required<z.input<typeof sectionTitleSchema>>
 export type CriterionDraft = Required<z.input<typeof criterionSchema>>
 export type SectionDraft = SectionTitle & { id: string; criteria: CriterionDraft[] }

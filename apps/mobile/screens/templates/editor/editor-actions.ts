@@ -42,6 +42,8 @@ export function editorActions(store: EditorStore, newId: () => string, locale: L
     openSection: (sectionId?: string) => setState({ sectionId, criterionId: undefined }),
     openCriterion: (criterionId?: string) => setState({ criterionId }),
     focusTaken: () => setState({ focus: undefined }),
+    /** Work that is not marked unsaved is dropped from the device when the editor closes. */
+    discard: () => setState({ unsaved: false }),
 
     addSection() {
       const partId = newId()

@@ -28,3 +28,9 @@ export function workOn(template: TemplateDetail): Work {
   const { revision, ...draft } = newTemplateSchema.parse(template)
   return { draft, revision, unsaved: false }
 }
+
+export function sectionOf({ draft, sectionId }: Work, id = sectionId) {
+  return draft.sections.find((section) => section.id === id)
+}
+
+export const idsOf = (rows: { id: string }[] = []) => rows.map(({ id }) => id)

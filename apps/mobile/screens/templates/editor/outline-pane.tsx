@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import { useAnimatedRef } from "react-native-reanimated"
+import { useShallow } from "zustand/react/shallow"
 import { AppHeader } from "@/components/shell/app-header"
 import { Icon } from "@/components/ui/icon"
 import { Screen } from "@/components/ui/screen"
@@ -11,8 +12,8 @@ import { Text } from "@/components/ui/text"
 import { useFormat } from "@/context/format"
 import { cn } from "@/lib/cn"
 import { AddRow } from "@/screens/templates/editor/add-row"
-import type { SectionDraft } from "@/screens/templates/editor/draft"
 import { useEditor, useEditorState } from "@/screens/templates/editor/editor-context"
+import { idsOf, sectionOf } from "@/screens/templates/editor/editor-state"
 import { HeadingForm } from "@/screens/templates/editor/heading-form"
 import { DragHandle, SortableRows } from "@/screens/templates/editor/sortable-rows"
 
@@ -22,7 +23,7 @@ export function OutlinePane() {
   const editor = useEditor()
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>()
   const id = useEditorState(({ draft }) => draft.id)
-  const sections = useEditorState(({ draft }) => draft.sections)
+  const sectionIds = useEditorState(useShallow(({ draft }) => idsOf(draft.sections)))
   const isNew = useEditorState(({ revision }) => revision === undefined)
   const unsaved = useEditorState((state) => state.unsaved)
   return (
@@ -34,10 +35,10 @@ export function OutlinePane() {
       <ScrollBody ref={scrollRef} width="form">
         <HeadingForm />
         <Section rows title={t("templates.editor.sections")}>
-          {sections.length > 0 && (
+          {sectionIds.length > 0 && (
             <SortableRows
-              rows={sections}
-              renderRow={(section) => <SectionRow section={section} />}
+              ids={sectionIds}
+              renderRow={(sectionId) => <SectionRow id={sectionId} />}
               onMove={editor.moveSection}
               scrollableRef={scrollRef}
             />
@@ -45,7 +46,7 @@ export function OutlinePane() {
           <AddRow
             rows="sections"
             partId={id}
-            empty={sections.length === 0}
+            empty={sectionIds.length === 0}
             onPress={editor.addSection}
           />
         </Section>
@@ -54,16 +55,19 @@ export function OutlinePane() {
   )
 }
 
-function SectionRow({ section }: { section: SectionDraft }) {
+function SectionRow({ id }: { id: string }) {
   const { t } = useTranslation()
   const format = useFormat()
   const editor = useEditor()
-  const { id } = section
+  const count = useEditorState((state) => sectionOf(state, id)?.criteria.length ?? 0)
+  const title = useEditorState((state) => {
+    const section = sectionOf(state, id)
+    return section && format.localized(section, "title")
+  })
   const open = useEditorState(({ sectionId }) => sectionId === id)
   const faults = useEditorState(
     (state) => state.faults.filter(({ sectionId }) => sectionId === id).length,
   )
-  const title = format.localized(section, "title")
   return (
     <View className={cn("flex-row items-center pe-4", open ? "bg-muted" : "bg-background")}>
       <DragHandle />
@@ -80,7 +84,7 @@ function SectionRow({ section }: { section: SectionDraft }) {
           <Text variant="small" tone={faults > 0 ? "danger" : "muted"}>
             {faults > 0
               ? t("templates.editor.faults", { count: faults })
-              : t("templates.criteria", { count: section.criteria.length })}
+              : t("templates.criteria", { count })}
           </Text>
         </View>
         <Icon name="chevron-right" tone="muted" />

@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next"
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller"
 import { useAnimatedRef } from "react-native-reanimated"
+import { useShallow } from "zustand/react/shallow"
 import { AppHeader } from "@/components/shell/app-header"
 import { Screen } from "@/components/ui/screen"
 import { ScrollBody } from "@/components/ui/scroll-body"
 import { CriteriaList } from "@/screens/templates/editor/criteria-list"
-import { type SectionTitle, sectionTitleSchema } from "@/screens/templates/editor/draft"
+import { sectionTitleSchema } from "@/screens/templates/editor/draft"
 import { useEditor, useEditorState } from "@/screens/templates/editor/editor-context"
+import { idsOf, sectionOf } from "@/screens/templates/editor/editor-state"
 import { LanguagePair } from "@/screens/templates/editor/language-pair"
 import { RowTools } from "@/screens/templates/editor/row-tools"
 import { usePartForm } from "@/screens/templates/editor/use-part-form"
@@ -15,41 +17,43 @@ export function SectionPane({ id }: { id: string }) {
   const { t } = useTranslation()
   const editor = useEditor()
   const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>()
-  const sections = useEditorState(({ draft }) => draft.sections)
-  const index = sections.findIndex((other) => other.id === id)
-  const section = sections[index]
-  if (!section) return null
-
-  const { title_ar, title_en, criteria } = section
+  const ids = useEditorState(useShallow(({ draft }) => idsOf(draft.sections)))
+  const index = ids.indexOf(id)
+  const blank = useEditorState((state) => {
+    const section = sectionOf(state, id)
+    return !(section?.title_ar || section?.title_en || section?.criteria.length)
+  })
   return (
     <Screen>
       <AppHeader
-        title={t("templates.editor.sectionOf", { number: index + 1, total: sections.length })}
+        title={t("templates.editor.sectionOf", { number: index + 1, total: ids.length })}
         actions={
           <RowTools
             of="section"
             index={index}
-            total={sections.length}
-            blank={!title_ar && !title_en && criteria.length === 0}
+            total={ids.length}
+            blank={blank}
             onMove={(to) => editor.moveSection(id, to)}
             onRemove={() => editor.removeSection(id)}
           />
         }
       />
       <ScrollBody ref={scrollRef}>
-        <TitleForm id={id} title_ar={title_ar} title_en={title_en} />
-        <CriteriaList sectionId={id} criteria={criteria} scrollableRef={scrollRef} />
+        <TitleForm id={id} />
+        <CriteriaList sectionId={id} scrollableRef={scrollRef} />
       </ScrollBody>
     </Screen>
   )
 }
 
-function TitleForm({ id, ...title }: SectionTitle & { id: string }) {
+function TitleForm({ id }: { id: string }) {
   const editor = useEditor()
+  const title_ar = useEditorState((state) => sectionOf(state, id)?.title_ar)
+  const title_en = useEditorState((state) => sectionOf(state, id)?.title_en)
   const control = usePartForm({
     partId: id,
     schema: sectionTitleSchema,
-    defaultValues: title,
+    defaultValues: { title_ar, title_en },
     onEdit: (values) => editor.editSection(id, values),
   })
   return <LanguagePair control={control} name="title" />

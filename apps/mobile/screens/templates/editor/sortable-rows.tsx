@@ -4,24 +4,19 @@ import Sortable, { type SortableGridProps } from "react-native-sortables"
 import { Icon } from "@/components/ui/icon"
 import { haptics } from "@/lib/haptics"
 
-interface SortableRowsProps<Row> extends Pick<SortableGridProps<Row>, "scrollableRef"> {
-  rows: Row[]
-  renderRow: (row: Row) => ReactNode
+interface SortableRowsProps extends Pick<SortableGridProps<string>, "scrollableRef"> {
+  /** Each row reads its own content, so that typing in one does not redraw the list. */
+  ids: string[]
+  renderRow: (id: string) => ReactNode
   onMove: (id: string, index: number) => void
 }
 
 /** Rows that are dragged by their `DragHandle`, scrolling the page at its edges. */
-export function SortableRows<Row extends { id: string }>({
-  rows,
-  renderRow,
-  onMove,
-  scrollableRef,
-}: SortableRowsProps<Row>) {
+export function SortableRows({ ids, renderRow, onMove, scrollableRef }: SortableRowsProps) {
   return (
     <Sortable.Grid
       customHandle
-      data={rows}
-      keyExtractor={(row) => row.id}
+      data={ids}
       renderItem={({ item }) => renderRow(item)}
       scrollableRef={scrollableRef}
       overDrag="vertical"
