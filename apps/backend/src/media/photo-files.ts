@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { type Instant, Problem } from "@jawla/domain"
 import { makeThumbnail } from "./jpeg"
+import { oneAtATime } from "./one-at-a-time"
 import type { PhotoStore } from "./photo-store"
 
 /** Each upload has a file of its own, so a repeat or a reused id never overwrites a photo. */
@@ -16,11 +17,14 @@ export async function readPhoto(store: PhotoStore, key: string): Promise<Buffer>
   return bytes
 }
 
+// Decoding the largest photo takes 150 MB, and a thread that uploads need for their writes.
+const inTurn = oneAtATime()
+
 /** Made on first request, and kept. */
 export async function readThumbnail(store: PhotoStore, key: string): Promise<Buffer> {
   const kept = await store.read(thumbnailKey(key))
   if (kept) return kept
-  const thumbnail = await makeThumbnail(await readPhoto(store, key))
+  const thumbnail = await inTurn(() => readPhoto(store, key).then(makeThumbnail))
   // With the folder full or read-only it is still shown, and made again next time.
   await store.save(thumbnailKey(key), thumbnail).catch(() => {})
   return thumbnail
