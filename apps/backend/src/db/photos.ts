@@ -1,10 +1,10 @@
 import { type Instant, type Photo, type PhotoOwnerType, photoSchema } from "@jawla/domain"
-import { and, eq, isNull, or, type SQL, sql, type SQLWrapper } from "drizzle-orm"
+import { and, eq, isNull, type SQL, sql, type SQLWrapper } from "drizzle-orm"
 import type { Caller } from "./callers"
 import type { Queryable } from "./connection"
 import { isAmong } from "./filters"
 import { lookups } from "./lookups"
-import { anyRow, columnsIn, countOf, jsonObject, many, oneOrNull } from "./nesting"
+import { columnsIn, countOf, jsonObject, many, oneOrNull } from "./nesting"
 import { placeholders, prepared } from "./prepared"
 import { earlyRemovals, photos } from "./schema/photos"
 import { answers } from "./schema/visits"
@@ -81,7 +81,7 @@ export async function markRemoved(db: Queryable, id: string, now: Instant): Prom
   await db.update(photos).set({ removed_at: now }).where(eq(photos.id, id))
 }
 
-/** Those of the ids whose photo has neither arrived nor been removed. */
+/** Those of the ids whose photo has neither arrived at this visit nor been removed. */
 export async function findMissingPhotos(
   db: Queryable,
   caller: Caller,
@@ -89,14 +89,11 @@ export async function findMissingPhotos(
   ids: string[],
 ): Promise<string[]> {
   if (ids.length === 0) return []
-  const ofVisit = anyRow({
-    from: answers,
-    where: and(eq(answers.id, photos.answer_id), eq(answers.visit_id, visitId)),
-  })
   const rows = await db
     .select({ id: photos.id })
     .from(photos)
-    .where(and(isAmong(photos.id, ids), or(eq(photos.created_by, caller.id), ofVisit)))
+    .innerJoin(answers, eq(answers.id, photos.answer_id))
+    .where(and(isAmong(photos.id, ids), eq(answers.visit_id, visitId)))
     .unionAll(
       db
         .select({ id: earlyRemovals.photo_id })

@@ -43,7 +43,7 @@ const detailJson: SQL<TemplateDetail> = jsonObject({
   }),
 })
 
-export const { find: findTemplate, require: requireTemplate } = lookups("template", {
+export const { require: requireTemplate } = lookups("template", {
   from: templates,
   visibleTo: templateVisibleTo,
   json: () => detailJson,
@@ -97,9 +97,11 @@ async function insertSections(tx: Queryable, template: TemplateDetail): Promise<
   }
 }
 
-export async function insertTemplate(tx: Queryable, template: TemplateDetail): Promise<void> {
+/** False when the id is taken. */
+export async function insertTemplate(tx: Queryable, template: TemplateDetail): Promise<boolean> {
   const { rowCount } = await tx.insert(templates).values(template).onConflictDoNothing()
   if (rowCount) await insertSections(tx, template)
+  return Boolean(rowCount)
 }
 
 export async function replaceTemplate(tx: Queryable, template: TemplateDetail): Promise<void> {

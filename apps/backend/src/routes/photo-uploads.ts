@@ -46,8 +46,11 @@ async function readForm(request: FastifyRequest): Promise<void> {
 async function record(tx: Queryable, caller: Caller, photo: Photo) {
   const owner = await lockOwner(tx, caller, photo)
   const inserted = await insertPhoto(tx, photo)
-  if (!inserted)
-    return { ...madeBy(caller, await requirePhoto(tx, caller, photo.id)), needsFile: false }
+  if (!inserted) {
+    const earlier = madeBy(caller, await requirePhoto(tx, caller, photo.id))
+    if (earlier.owner_id !== photo.owner_id) throw new Problem("not_found")
+    return { ...earlier, needsFile: false }
+  }
   if (inserted.removed_at) return { ...photo, needsFile: false }
   // A refusal takes the row back with its transaction.
   owner.assertPhotosMayChange()
@@ -73,7 +76,7 @@ export const photoUploadRoutes: Routes = async (app, { db, photos, clock }) => {
       const now = clock()
       const photo = {
         ...upload,
-        ...(await measureJpeg(file)),
+        ...measureJpeg(file),
         id,
         org_id: caller.org_id,
         created_by: caller.id,

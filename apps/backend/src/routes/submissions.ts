@@ -34,7 +34,11 @@ export const submissionRoutes: ChecklistRoutes = async (app, { db, clock, checkl
         const stored = await readAnswers(tx, visit.id)
         const winners = winningEdits({ visit, checklist, stored }, body.answers, now)
 
-        const missing_photo_ids = await findMissingPhotos(tx, caller, visit.id, body.photo_ids)
+        const held = new Set(
+          [...stored.values()].flatMap(({ photos }) => photos.map(({ id }) => id)),
+        )
+        const notHeld = body.photo_ids.filter((id) => !held.has(id))
+        const missing_photo_ids = await findMissingPhotos(tx, caller, visit.id, notHeld)
         if (visit.status === "completed" && missing_photo_ids.length === 0) return visit
         assertVisitInProgress(visit)
         if (missing_photo_ids.length > 0)

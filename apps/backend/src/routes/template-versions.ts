@@ -1,6 +1,5 @@
 import { Problem, publishFaults, templateDetailSchema } from "@jawla/domain"
 import {
-  findTemplate,
   insertTemplate,
   lockFamilyOf,
   markPublished,
@@ -70,13 +69,14 @@ export const templateVersionRoutes: Routes = async (app, { db, clock }) => {
     async ({ caller, params, body }, reply) => {
       await db.transaction(async (tx) => {
         const { template, family } = await lockFamilyOf(tx, caller, params.id)
-        if (await findTemplate(tx, caller, body.id)) return
+        if (family.some(({ id, version }) => id === body.id && version > template.version)) return
         const draft = family.find(({ status }) => status === "draft")
         if (draft)
           throw new Problem("draft_exists", {
             current: await requireTemplate(tx, caller, draft.id),
           })
-        await insertTemplate(tx, draftCopyOf(template, body.id, family.length + 1))
+        const copy = draftCopyOf(template, body.id, family.length + 1)
+        if (!(await insertTemplate(tx, copy))) throw new Problem("not_found")
       })
       return reply.code(201).send(await requireTemplate(db, caller, body.id))
     },
