@@ -1,9 +1,24 @@
-import { type ReactNode, useEffect, useEffectEvent } from "react"
+import { type ReactNode, useEffect, useEffectEvent, useId } from "react"
 import { Modal, Platform, StyleSheet } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardAvoidingView } from "react-native-keyboard-controller"
 import { useReducedMotion } from "react-native-reanimated"
+import { create } from "zustand"
 import { DirectedView } from "@/components/ui/directed-view"
+
+const useOpenOverlays = create<string[]>(() => [])
+const setOpenOverlays = useOpenOverlays.setState
+
+/** Whether another overlay has opened above this one. */
+function useCovered(open: boolean): boolean {
+  const id = useId()
+  useEffect(() => {
+    if (!open) return
+    setOpenOverlays((ids) => [...ids, id], true)
+    return () => setOpenOverlays((ids) => ids.filter((other) => other !== id), true)
+  }, [open, id])
+  return useOpenOverlays((ids) => ids.slice(0, -1).includes(id))
+}
 
 export interface OverlayProps {
   open: boolean
@@ -20,6 +35,7 @@ export interface OverlayProps {
  * the page from screen readers and nests, none of which a portal would.
  */
 export function Overlay({ open, title, onClose, onClosed, children }: OverlayProps) {
+  const covered = useCovered(open)
   const still = useReducedMotion()
   const reportClosed = useEffectEvent(() => onClosed?.())
 
@@ -35,6 +51,7 @@ export function Overlay({ open, title, onClose, onClosed, children }: OverlayPro
       navigationBarTranslucent
       visible={open}
       aria-label={title}
+      aria-hidden={covered}
       animationType={still ? "none" : "fade"}
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={onClose}
