@@ -64,7 +64,7 @@ test("a hardware keyboard opens a sheet, chooses in it, and gets its place back"
   await expect(picker).toBeFocused()
 
   await keyboard.press("Space")
-  await app.dialog.find("radio", /Olaya/).press("Enter")
+  await app.dialog.find("radio", /Olaya/).press("Space")
   await expect(picker).toBeFocused()
   await expect(picker).toContainText("Olaya")
 })

@@ -14,7 +14,7 @@ import { SettingsScreen } from "@/screens/settings/settings-screen"
 export function MainStack() {
   const administers = canAdminister(useProfile())
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Stack.Screen name="Home" component={HomeScreen} />
       {visitScreens}
       {assessmentScreens}

@@ -1,5 +1,5 @@
 import { Image } from "expo-image"
-import { useColorScheme } from "react-native"
+import { useColorScheme, View } from "react-native"
 import lightMark from "@/assets/logo-light.png"
 import darkMark from "@/assets/logo.png"
 
@@ -7,16 +7,16 @@ interface LogoProps {
   size: number
 }
 
-/** Always beside the app's name, so it has none of its own. */
+/** On a tile, as on the home screen: bare, it would read as a stray letter beside the Arabic name. */
 export function Logo({ size }: LogoProps) {
-  const mark = useColorScheme() === "dark" ? lightMark : darkMark
+  const mark = useColorScheme() === "dark" ? darkMark : lightMark
   return (
-    <Image
-      alt=""
+    <View
       aria-hidden
-      source={mark}
-      contentFit="contain"
-      style={{ width: size, height: size }}
-    />
+      className="bg-primary"
+      style={{ width: size, height: size, padding: size / 6, borderRadius: size / 4 }}
+    >
+      <Image alt="" source={mark} contentFit="contain" style={{ flex: 1 }} />
+    </View>
   )
 }

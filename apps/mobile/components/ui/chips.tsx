@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native"
 import { Icon, type IconName } from "@/components/ui/icon"
+import { pressOnSpace } from "@/components/ui/press-on-space"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
 
@@ -33,7 +34,7 @@ export function Chip({ label, onPress, checked, endIcon }: ChipProps) {
       role={checked === undefined ? "button" : "radio"}
       aria-label={label}
       aria-checked={checked}
-      onPress={onPress}
+      {...(checked === undefined ? { onPress } : pressOnSpace(onPress))}
       className="min-w-12 max-w-full rounded-sheet py-1.5 active:opacity-70"
     >
       <View

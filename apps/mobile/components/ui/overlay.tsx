@@ -51,7 +51,8 @@ export function Overlay({ open, title, onClose, onClosed, children }: OverlayPro
       navigationBarTranslucent
       visible={open}
       aria-label={title}
-      aria-hidden={covered}
+      // On a phone the upper one is inside this one, and the system already hides what is beneath.
+      aria-hidden={covered && Platform.OS === "web"}
       animationType={still ? "none" : "fade"}
       supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       onRequestClose={onClose}

@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native"
 import type { ChoiceProps } from "@/components/ui/chips"
+import { pressOnSpace } from "@/components/ui/press-on-space"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
 
@@ -31,7 +32,7 @@ export function SegmentedControl<Value>({
             role={tabs ? "tab" : "radio"}
             aria-selected={tabs ? chosen : undefined}
             aria-checked={tabs ? undefined : chosen}
-            onPress={() => onChange(option.value)}
+            {...pressOnSpace(() => onChange(option.value))}
             className="max-w-full grow rounded-sheet p-1 active:opacity-70"
           >
             <View

@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native"
 import { Icon } from "@/components/ui/icon"
+import { pressOnSpace } from "@/components/ui/press-on-space"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
 
@@ -19,7 +20,7 @@ export function Switch({ label, hint, value, onChange, className }: SwitchProps)
       aria-label={label}
       aria-checked={value}
       accessibilityHint={hint}
-      onPress={() => onChange(!value)}
+      {...pressOnSpace(() => onChange(!value))}
       className={cn("min-h-12 flex-row items-center gap-3 active:opacity-70", className)}
     >
       <View className="shrink grow">

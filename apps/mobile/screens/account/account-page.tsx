@@ -44,7 +44,7 @@ export function AccountPage({ title, intro, onBack, children }: AccountPageProps
           className={cn("gap-5", widthClass !== "compact" && "justify-center px-14 pb-20")}
         >
           {!onBack && !hasBrandPane && (
-            <View className="flex-row items-center gap-2 pb-2 pt-4">
+            <View className="flex-row items-center gap-3 pb-2 pt-4">
               <Logo size={56} />
               <Text variant="display">{t("common.appName")}</Text>
             </View>
