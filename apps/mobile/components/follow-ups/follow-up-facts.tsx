@@ -66,7 +66,7 @@ function Assignee({ record, onAssign }: FollowUpFactsProps) {
         <Fact
           label={label}
           value={
-            <View className="min-h-8 shrink flex-row items-center gap-1.5 rounded-control bg-muted px-3">
+            <View className="-my-1 min-h-8 shrink flex-row items-center gap-1.5 rounded-control bg-muted px-3">
               <Text variant="label" className="shrink">
                 {value}
               </Text>

@@ -27,11 +27,11 @@ export function FollowUpRow({ record, kind, hideBranch, ...row }: FollowUpRowPro
       title={record.title}
       facts={format.facts(
         kind,
-        !hideBranch && format.localized(record.branch, "name"),
-        record.assignee?.display_name ?? t("followUps.unassigned"),
         due_date === format.today
           ? t("followUps.dueToday")
           : due_date && t("followUps.due", { date: format.date(due_date) }),
+        !hideBranch && format.localized(record.branch, "name"),
+        record.assignee?.display_name ?? t("followUps.unassigned"),
       )}
       end={<StatusBadge status={record.status} />}
     >

@@ -20,9 +20,12 @@ export function PhotoHost() {
   useEffect(() => forgetPhotoFlows, [])
 
   useEffect(() => {
-    if (interrupted?.recovered) reportRecovery()
-    // The owner may be a form. One whose record exists takes a draft photo like any other.
-    else if (interrupted) addPhoto({ owner: interrupted.owner, draft: true, interrupted: true })
+    if (!interrupted) return
+    const { owner, recovered } = interrupted
+    // An item or a request may still be a form. One that exists takes a draft photo like any other.
+    const draft = owner.type !== "answer"
+    if (recovered) reportRecovery()
+    else addPhoto({ owner, draft, interrupted: true })
   }, [interrupted])
 
   return (

@@ -1,5 +1,7 @@
 import { useRef } from "react"
-import { AlbumView, type AlbumViewProps } from "@/components/photos/album-view"
+import { useTranslation } from "react-i18next"
+import { AlbumView } from "@/components/photos/album-view"
+import { OwnedAlbum } from "@/components/photos/owned-album"
 import {
   addPhoto,
   type Album,
@@ -7,10 +9,6 @@ import {
   type PhotoHolder,
 } from "@/components/photos/photo-flows"
 import { Overlay } from "@/components/ui/overlay"
-import { usePhotos } from "@/hooks/use-photos"
-import { useTranslation } from "react-i18next"
-import { toast } from "@/components/ui/toast"
-import { errorCodeOf } from "@/services/api/app-error"
 
 interface PhotoViewerProps {
   open: boolean
@@ -40,32 +38,5 @@ export function PhotoViewer({ open, album, startIndex }: PhotoViewerProps) {
         <OwnedAlbum {...album} startIndex={startIndex} onRetake={closeToRetake} />
       )}
     </Overlay>
-  )
-}
-
-interface OwnedAlbumProps extends PhotoHolder, Pick<AlbumViewProps, "startIndex"> {
-  editable?: boolean
-  onRetake: (holder: PhotoHolder) => void
-}
-
-function OwnedAlbum({ owner, draft, editable, startIndex, onRetake }: OwnedAlbumProps) {
-  const { t } = useTranslation()
-  const { photos, remove } = usePhotos(owner, { draft })
-
-  function showFailure(error: unknown) {
-    // The viewer would hide the message.
-    closePhotoFlow()
-    toast(t(`errors.${errorCodeOf(error)}`), "error")
-  }
-
-  const changes = {
-    remove: (id: string) => void remove(id).catch(showFailure),
-    retake: (id: string) => {
-      onRetake({ owner, draft })
-      void remove(id).catch(showFailure)
-    },
-  }
-  return (
-    <AlbumView photos={photos} startIndex={startIndex} changes={editable ? changes : undefined} />
   )
 }

@@ -5,8 +5,7 @@ export const actionItems: ArabicFor<typeof english> = {
   title: "إجراء تصحيحي",
   new: "إجراء تصحيحي جديد",
   edit: "تعديل الإجراء التصحيحي",
-  raise: "إضافة إجراء تصحيحي",
-  raised: "أُضيف الإجراء التصحيحي",
+  raised: "تمت إضافة الإجراء التصحيحي",
   scope: "نطاق الإجراءات",
   scopes: { mine: "إجراءاتي", branch: "الفرع", all: "الكل", to_verify: "للتحقق" },
   choose: "اختر إجراءً لعرض تفاصيله",
@@ -24,7 +23,7 @@ export const actionItems: ArabicFor<typeof english> = {
       message: "تظهر هنا الإجراءات التصحيحية المطلوب منك تنفيذها.",
     },
     branch: {
-      title: "لا توجد إجراءات قائمة في فروعك",
+      title: "لا توجد إجراءات مفتوحة في فروعك",
       message: "أضف إجراءً تصحيحيًا متى وجدت ما يحتاج إلى معالجة.",
     },
     all: {

@@ -33,7 +33,7 @@ export const followUps: ArabicFor<typeof english> = {
   unassigned: "غير مسند",
   assign: "إسناد",
   assigned: "تم الإسناد إلى {{name}}",
-  saved: "حُفظت التعديلات",
+  saved: "تم حفظ التعديلات",
   fields: {
     title: "العنوان",
     description: "الوصف",

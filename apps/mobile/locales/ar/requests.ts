@@ -7,7 +7,7 @@ export const requests: ArabicFor<typeof english> = {
   types: { task: "مهمة", maintenance: "صيانة" },
   titles: { task: "مهمة", maintenance: "طلب صيانة" },
   edit: { task: "تعديل المهمة", maintenance: "تعديل طلب الصيانة" },
-  raised: { task: "أُضيفت المهمة", maintenance: "أُضيف طلب الصيانة" },
+  raised: { task: "تمت إضافة المهمة", maintenance: "تمت إضافة طلب الصيانة" },
   category: "الفئة",
   commonCategories: "فئات شائعة",
   categories: {

@@ -2,7 +2,6 @@ export const actionItems = {
   title: "Action item",
   new: "New action item",
   edit: "Edit action item",
-  raise: "Raise action item",
   raised: "Action item raised",
   scope: "Whose action items",
   scopes: { mine: "Mine", branch: "Branch", all: "All", to_verify: "To verify" },
