@@ -5,7 +5,7 @@ import {
   requestSchema,
   type RequestStatus,
 } from "@jawla/domain"
-import { useWorkspace } from "@/context/session"
+import { useProfile, useWorkspace } from "@/context/session"
 import type { FollowUpEdits } from "@/services/sync/state/records"
 import { requestOf } from "@/services/sync/views/details"
 import { type RequestFilters, requestRule } from "@/services/sync/views/list-rules"
@@ -20,7 +20,8 @@ type Assignee = PersonLabel | null
 const type = "request"
 
 export function useRequests(filters: RequestFilters): PagedList<Synced<BranchRequest>> {
-  return useSubjectList(requestRule(filters), requestSchema, filters)
+  const isFetchedAhead = useProfile().role === "inspector"
+  return useSubjectList(requestRule(filters), requestSchema, filters, isFetchedAhead)
 }
 
 export function useRequest(id: string): Loadable<Synced<BranchRequest>> {

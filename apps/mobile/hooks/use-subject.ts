@@ -34,7 +34,7 @@ export function useSubject<View>(
   return { data, ...loadStateOf(query, data !== undefined) }
 }
 
-/** With `isFetchedAhead`, the device holds the whole list, so offline an empty one is no error. */
+/** With `isFetchedAhead`, the device holds the user's own rows, so offline, none is no error. */
 export function useSubjectList<Type extends Subject["type"]>(
   rule: ListRule<Type>,
   rowSchema: z.ZodType<ListRows[Type]>,

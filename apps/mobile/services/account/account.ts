@@ -58,10 +58,9 @@ export function createAccount(device: DeviceServices, adapter?: AxiosAdapter) {
     function showProfile(latest: Profile) {
       device.crashes.identify({ id: latest.id, role: latest.role })
       const current = session.getState()
-      const shown =
-        current.status === "signed_in" && current.workspace === workspace && current.profile
-      if (JSON.stringify(shown) !== JSON.stringify(latest))
-        show({ status: "signed_in", profile: latest, workspace })
+      const shown = current.status === "signed_in" && current.profile
+      if (JSON.stringify(shown) === JSON.stringify(latest)) return
+      show({ status: "signed_in", profile: latest, workspace })
     }
 
     const workspace = await openWorkspace({

@@ -53,8 +53,9 @@ export interface QueueRow {
     answers: number
     photos: number
     comments: number
-    /** A start, edits, status changes and photo removals. */
+    /** Edits, status changes and photo removals. */
     changes: number
+    /** The item or request itself, or a visit's start. */
     creation: boolean
     submit: boolean
   }
