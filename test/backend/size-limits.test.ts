@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto"
 import { answerId, LIMITS } from "@jawla/domain"
 import { afterAll, beforeAll, expect, test } from "vitest"
 import { createSurroundings } from "../support/backend"

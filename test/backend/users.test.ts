@@ -29,6 +29,9 @@ describe("a change holds from the next request on", () => {
     const { id } = await organization.addBranch({ manager_id: manager.id })
     expect((await change(manager, { branch_ids: [id] })).status).toBe(200)
     expect((await manager.api.attempt("GET", `/branches/${id}`)).body.manager_id).toBe(manager.id)
+    expect((await inspector.api.get(`/users?branch_id=${id}`)).items).toMatchObject([
+      { id: manager.id },
+    ])
 
     expect((await change(manager, { branch_ids: [] })).status).toBe(200)
     expect((await manager.api.attempt("GET", `/branches/${id}`)).status).toBe(404)

@@ -7,7 +7,7 @@ const startCommand = JSON.parse(readFileSync(new URL("package.json", root), "utf
 
 /** Runs the command of `npm start`. Rejects with its exit code and output if it will not start. */
 export async function spawnBackend(env) {
-  const child = spawn("sh", ["-c", `exec ${startCommand.replace(/^exec /, "")}`], {
+  const child = spawn("sh", ["-c", startCommand], {
     cwd: root,
     env: { ...process.env, ...env, LOG_LEVEL: "info" },
   })

@@ -1,4 +1,4 @@
-import { mkdir } from "node:fs/promises"
+import { access, constants, mkdir } from "node:fs/promises"
 import { startServer } from "./app"
 import { createSmtpMailer } from "./mail/smtp-mailer"
 import { createFolderPhotoStore } from "./media/photo-store"
@@ -6,7 +6,9 @@ import { blame, readDeploymentSettings } from "./settings"
 
 async function main(): Promise<void> {
   const settings = readDeploymentSettings(process.env)
-  await mkdir(settings.PHOTO_DIR, { recursive: true }).catch(blame("PHOTO_DIR"))
+  await mkdir(settings.PHOTO_DIR, { recursive: true })
+    .then(() => access(settings.PHOTO_DIR, constants.W_OK))
+    .catch(blame("PHOTO_DIR"))
   const server = await startServer({
     settings,
     mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),

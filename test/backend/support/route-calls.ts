@@ -24,12 +24,16 @@ function encode(route, body) {
   return new Blob([JSON.stringify(body)], { type: "application/json" })
 }
 
-export function sendCall(backend, member, route, { id, query, body }) {
-  const [method, path] = route.split(" ")
+export function urlOf(route, { id, query }) {
+  const path = route.split(" ")[1].replace("{id}", encodeURIComponent(id?.toWellFormed()))
+  return query ? `${path}?${new URLSearchParams(query)}` : path
+}
+
+export function sendCall(backend, member, route, call) {
   return send(backend, {
-    method,
-    url: `${path.replace("{id}", encodeURIComponent(id?.toWellFormed()))}?${new URLSearchParams(query)}`,
-    body: encode(route, body),
+    method: route.split(" ")[0],
+    url: urlOf(route, call),
+    body: encode(route, call.body),
     token: member?.tokens.access_token,
   })
 }

@@ -21,15 +21,13 @@ export function withDefaultUser(address: string): string {
 /** drizzle's own keep their connection for good if BEGIN fails, so restarts would drain the pool. */
 function transactionsOn(pool: pg.Pool): Queryable["transaction"] {
   // A connection keeps one handle, so what is prepared on it serves its later transactions too.
-  const handles = new WeakMap<pg.PoolClient, Transaction>()
+  const sessions = new WeakMap<pg.PoolClient, { db: Queryable; handle?: Transaction }>()
   return async (work, config) => {
     const connection = await pool.connect()
-    return drizzle(connection)
-      .transaction((fresh) => {
-        const handle = handles.get(connection) ?? fresh
-        handles.set(connection, handle)
-        return work(handle)
-      }, config)
+    const session = sessions.get(connection) ?? { db: drizzle(connection) }
+    sessions.set(connection, session)
+    return session.db
+      .transaction((handle) => work((session.handle ??= handle)), config)
       .finally(() => connection.release())
   }
 }

@@ -8,10 +8,11 @@ import {
   type User,
   type UserQuery,
 } from "@jawla/domain"
-import { and, eq, getTableColumns, ne, not, or } from "drizzle-orm"
+import { and, arrayContains, eq, getTableColumns, ne, not, or } from "drizzle-orm"
 import { accountIdOf, ensureAccount } from "./accounts"
 import type { Caller } from "./callers"
 import type { Queryable } from "./connection"
+import { violatedConstraint } from "./errors"
 import { matches, mentions } from "./filters"
 import { found } from "./lookups"
 import { jsonObject } from "./nesting"
@@ -62,7 +63,8 @@ export function listUsers(db: Queryable, caller: Caller, query: UserQuery) {
   const where = and(
     visibleTo(caller),
     matches(users.role, query.role),
-    query.active === undefined ? undefined : eq(users.active, query.active),
+    matches(users.active, query.active),
+    query.branch_id ? arrayContains(users.branch_ids, [query.branch_id]) : undefined,
     or(
       mentions(users.search_name, query.q),
       mentions(users.email, query.q)?.if(canAdminister(caller)),
@@ -108,8 +110,14 @@ export async function updateUser(db: Queryable, id: string, change: Partial<User
     .where(eq(users.id, id))
 }
 
+/** One who has been given work in the meantime stays. */
 export async function deleteInvitedUser(db: Queryable, id: string): Promise<void> {
-  await db.delete(users).where(and(eq(users.id, id), users.invitation_pending))
+  await db
+    .delete(users)
+    .where(and(eq(users.id, id), users.invitation_pending))
+    .catch((error: unknown) => {
+      if (!violatedConstraint(error)) throw error
+    })
 }
 
 /** An invitation may never be accepted, so only those who have signed in count. */

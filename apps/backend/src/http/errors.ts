@@ -19,6 +19,8 @@ export function createErrorHandler(db: Database) {
     if (problem.code === "too_many_attempts") {
       reply.header("retry-after", problem.details?.retry_after)
     }
+    // Fastify would hang up on a client that is still sending, which then never reads the reason.
+    if (problem.code === "too_large") reply.header("connection", "keep-alive")
     return reply.code(problem.status).type("application/json").send(problem.toJSON())
   }
 }

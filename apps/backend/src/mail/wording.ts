@@ -42,7 +42,7 @@ export const WORDING: Record<Locale, Wording> = {
       subject: `Join ${organization} on Jawla`,
       opening: [
         `${inviter} has invited you to join ${organization} on Jawla as ${ROLE_NAMES[role].en}.`,
-        "To accept the invitation, open Jawla, enter your e-mail address and this code, and choose a password:",
+        "Open Jawla and tap “Accept an invitation”. Then enter your e-mail address and this code, and choose a password:",
       ],
     }),
     closing: [
@@ -53,7 +53,7 @@ export const WORDING: Record<Locale, Wording> = {
   ar: {
     signUp: {
       subject: "تأكيد بريدك الإلكتروني في جولة",
-      opening: ["أدخل هذا الرمز في تطبيق جولة لإنشاء حساب منشأتك:"],
+      opening: ["أدخل هذا الرمز في تطبيق جولة لتسجيل منشأتك:"],
     },
     reset: {
       subject: "تعيين كلمة المرور في جولة",
@@ -63,7 +63,7 @@ export const WORDING: Record<Locale, Wording> = {
       subject: `دعوة للانضمام إلى ${isolated(organization)} في جولة`,
       opening: [
         `وصلتك دعوة من ${isolated(inviter)} للانضمام إلى ${isolated(organization)} في تطبيق جولة بصفة ${ROLE_NAMES[role].ar}.`,
-        "لقبول الدعوة، افتح التطبيق وأدخل بريدك الإلكتروني وهذا الرمز، ثم اختر كلمة المرور:",
+        "افتح التطبيق واضغط «قبول دعوة»، ثم أدخل بريدك الإلكتروني وهذا الرمز واختر كلمة المرور:",
       ],
     }),
     closing: [
