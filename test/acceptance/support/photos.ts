@@ -1,3 +1,4 @@
+import type { Page } from "@playwright/test"
 import { drawPhoto } from "../../support/photos"
 
 export interface TestFile {
@@ -19,4 +20,18 @@ export const NOT_AN_IMAGE: TestFile = {
   name: "invoice.jpg",
   mimeType: "image/jpeg",
   buffer: Buffer.from("%PDF-1.7"),
+}
+
+/** The photo files in the browser entry's documents folder, in base 64. */
+export function photosOnDevice(page: Page) {
+  return page.evaluate(async () => {
+    const resultOf = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>((resolve) => (request.onsuccess = () => resolve(request.result)))
+    const documents = await resultOf(indexedDB.open("jawla-documents"))
+    const files = await resultOf(documents.transaction("files").objectStore("files").getAll())
+    const photos = await Promise.all(
+      files.flatMap((file) => (file instanceof Blob ? file.arrayBuffer() : [])),
+    )
+    return photos.map((bytes) => btoa(String.fromCharCode(...new Uint8Array(bytes))))
+  })
 }

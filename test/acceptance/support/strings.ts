@@ -5,5 +5,12 @@ import "@jawla/domain"
 // Node takes the app's package for CommonJS, and finds no named exports in its TypeScript.
 const require = createRequire(import.meta.url)
 
-export const { i18n }: typeof import("@/lib/i18n") = require("@/lib/i18n")
+const { i18n: appStrings }: typeof import("@/lib/i18n") = require("@/lib/i18n")
 export const { createFormatter }: typeof import("@/lib/format") = require("@/lib/format")
+
+/** Throws on a missing key: a test that expects such text to be absent would always pass. */
+export const i18n = appStrings.cloneInstance({
+  parseMissingKeyHandler(key) {
+    throw new Error(`The app has no string "${key}".`)
+  },
+})
