@@ -28,6 +28,6 @@ walk("action items", "inspector", async ({ app, t, sample, stop }) => {
   await app.tap(t("common.back"))
 
   await app.tap(t("actionItems.openVisit"))
-  await app.button(t("actionItems.raise")).first().click()
+  await app.button(t("assessment.raiseItem")).first().click()
   await stop("raise")
 })
