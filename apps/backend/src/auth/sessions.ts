@@ -54,5 +54,3 @@ export async function createSessions({ db, auth, secret, clock }: SessionOptions
     },
   }
 }
-
-export type Sessions = Awaited<ReturnType<typeof createSessions>>
