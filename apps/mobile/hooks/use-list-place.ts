@@ -1,7 +1,8 @@
 import type { Criterion } from "@jawla/domain"
-import type { FlashListRef, ViewToken } from "@shopify/flash-list"
-import { useEffectEvent, useLayoutEffect, useRef, useState } from "react"
+import type { ViewToken } from "@shopify/flash-list"
+import { useEffect, useEffectEvent, useRef, useState } from "react"
 import { useKeepBookmark } from "./use-bookmark"
+import { useListJump } from "./use-list-jump"
 import { usePlace, useRun } from "./use-run"
 
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50 }
@@ -12,56 +13,44 @@ const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 50 }
  */
 export function useListPlace(width: number) {
   const { walk } = useRun()
-  const destination = usePlace((place) => place.destination)
+  const moves = usePlace((place) => place.moves)
   const keepBookmark = useKeepBookmark()
-  const list = useRef<FlashListRef<Criterion>>(null)
-  const inView = useRef<(string | undefined)[]>([])
-  const arriving = useRef<{ index: number } | null>(null)
+  const { jumpTo, listProps } = useListJump<Criterion>()
+  const inView = useRef<number[]>([])
   const [loaded, setLoaded] = useState(false)
+  const place = walk.store.getState
+
+  const chosenIndex = () => place().criteria.findIndex(({ id }) => id === place().chosenId)
 
   function anchor() {
-    const { chosenId } = walk.store.getState()
-    return inView.current.includes(chosenId) ? chosenId : inView.current[0]
+    const chosen = chosenIndex()
+    return place().writing || inView.current.includes(chosen) ? chosen : (inView.current[0] ?? 0)
   }
 
-  const headFor = useEffectEvent((criterionId: string | undefined) => {
-    inView.current = [criterionId]
-    keepBookmark(criterionId)
+  const followWalk = useEffectEvent(() => {
+    if (anchor() !== chosenIndex()) inView.current = [chosenIndex()]
+    keepBookmark(place().chosenId)
   })
+  const showAnchor = useEffectEvent(() => void jumpTo(anchor()))
 
-  const showAnchor = useEffectEvent(async () => {
-    const anchorId = anchor()
-    const index = walk.store.getState().criteria.findIndex(({ id }) => id === anchorId)
-    const target = index > 0 ? { index } : null
-    arriving.current = target
-    if (!target) return list.current?.scrollToTop({ animated: false })
-    await list.current?.scrollToIndex({ index, animated: false })
-    if (arriving.current === target) arriving.current = null
-  })
+  // Not layout effects: those run again each time a screen that was frozen comes back in front.
+  useEffect(() => followWalk(), [moves])
+  useEffect(() => {
+    if (loaded) showAnchor()
+  }, [moves, width, loaded])
 
-  useLayoutEffect(() => headFor(destination.criterionId), [destination])
-  useLayoutEffect(() => {
-    if (loaded) void showAnchor()
-  }, [destination, width, loaded])
+  function onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<Criterion>[] }) {
+    if (viewableItems.length === 0) return
+    inView.current = viewableItems.flatMap(({ index }) => index ?? [])
+    keepBookmark(place().criteria[anchor()]?.id)
+  }
 
   return {
-    ref: list,
+    ...listProps,
     onLoad: () => setLoaded(true),
-    // A jump goes by estimated heights, so it is corrected as the rows on the way are measured.
-    onCommitLayoutEffect() {
-      const layout = arriving.current && list.current?.getLayout(arriving.current.index)
-      if (!layout) return
-      list.current?.scrollToOffset({
-        offset: layout.y,
-        animated: false,
-        skipFirstItemOffset: false,
-      })
-    },
     viewabilityConfig: MOSTLY_IN_VIEW,
-    onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<Criterion>[] }) {
-      if (viewableItems.length === 0) return
-      inView.current = viewableItems.map(({ key }) => key)
-      keepBookmark(anchor())
-    },
+    onViewableItemsChanged,
+    // Or the keyboard would come up again whenever that criterion scrolled back into view.
+    onScrollBeginDrag: walk.stopWriting,
   }
 }

@@ -1,7 +1,7 @@
 import type { AnswerValue } from "@jawla/domain"
 import * as RadioGroup from "@rn-primitives/radio-group"
 import { cva } from "class-variance-authority"
-import type { KeyboardEvent } from "react"
+import { pressOnSpace } from "@/components/ui/press-on-space"
 import { Text } from "@/components/ui/text"
 
 const boxClasses = cva(
@@ -24,18 +24,10 @@ interface AnswerBoxProps {
 }
 
 export function AnswerBox({ option, label, fill, width, onPress }: AnswerBoxProps) {
-  // A browser leaves Space to scroll the page, unless the control is a button.
-  function pressOnSpace(event: KeyboardEvent) {
-    if (event.key !== " ") return
-    event.preventDefault()
-    if (!event.repeat) onPress(option)
-  }
-
   return (
     <RadioGroup.Item
       value={option}
-      onPress={() => onPress(option)}
-      onKeyDown={pressOnSpace}
+      {...pressOnSpace(() => onPress(option))}
       className={boxClasses({ fill, stretches: width === undefined })}
       style={{ width }}
     >

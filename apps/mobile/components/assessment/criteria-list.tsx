@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next"
 import { type ScrollViewProps, View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { CriterionRow } from "@/components/assessment/criterion-row"
-import { SendFailure } from "@/components/assessment/run-alerts"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Switch } from "@/components/ui/switch"
@@ -56,20 +55,17 @@ function ListHead() {
   const number = usePlace(({ section }) => section + 1)
   const unansweredOnly = usePlace((place) => place.unansweredOnly)
   return (
-    <>
-      <SendFailure />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-b border-border px-4">
-        <Text variant="small" tone="muted">
-          {t("assessment.sectionOfTotal", { number, total: template.sections.length })}
-        </Text>
-        <Switch
-          label={t("assessment.unansweredOnly")}
-          value={unansweredOnly}
-          onChange={walk.showUnansweredOnly}
-          className="shrink"
-        />
-      </View>
-    </>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-b border-border px-4">
+      <Text variant="small" tone="muted">
+        {t("assessment.sectionOfTotal", { number, total: template.sections.length })}
+      </Text>
+      <Switch
+        label={t("assessment.unansweredOnly")}
+        value={unansweredOnly}
+        onChange={walk.showUnansweredOnly}
+        className="shrink"
+      />
+    </View>
   )
 }
 

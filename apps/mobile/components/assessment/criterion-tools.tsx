@@ -81,7 +81,7 @@ function Tool({ icon, label, name, tone = "muted", onPress }: ToolProps) {
       role="button"
       aria-label={name ?? label}
       onPress={onPress}
-      className="min-h-12 min-w-[33.3%] flex-row items-center justify-center gap-1.5 rounded-control px-0.5 active:bg-muted"
+      className="min-h-12 min-w-[33.3%] flex-row items-center justify-center gap-1.5 rounded-control px-0.5 active:bg-muted min-[360px]:px-2"
     >
       <Icon name={icon} size="sm" tone={tone} />
       <Text variant="caption" tone={tone} className="font-medium">

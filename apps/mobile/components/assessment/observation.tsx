@@ -52,7 +52,9 @@ export function ObservationInput({ criterionId, focused }: ObservationInputProps
   useEffect(() => {
     if (!focused) return
     input.current?.focus()
-    const subscription = Keyboard.addListener("keyboardDidHide", walk.stopWriting)
+    const subscription = Keyboard.addListener("keyboardDidHide", () => {
+      if (!input.current?.isFocused()) walk.stopWriting()
+    })
     return () => subscription.remove()
   }, [focused, walk])
 

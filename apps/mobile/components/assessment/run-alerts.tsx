@@ -6,31 +6,39 @@ import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
 import { useSaveState } from "@/hooks/use-answers"
 import { useRun } from "@/hooks/use-run"
-import { useSyncState } from "@/hooks/use-sync"
+import { useQueueRow, useSyncState } from "@/hooks/use-sync"
 import { haptics } from "@/lib/haptics"
 
-/** Stays in view wherever the list is scrolled, since work is at risk until it goes. */
-export function SaveFailure() {
+const EDGE_TO_EDGE = "rounded-none px-4"
+
+/** Stays in view wherever the list is scrolled, since the work is at risk until it goes. */
+export function RunAlerts() {
   const { t } = useTranslation()
+  const { visitId } = useRun()
   const { state, retry } = useSaveState()
-  const failed = state === "failed"
+  const unsaved = state === "failed"
+  const unsent = useSyncState(visitId) === "failed"
 
   useEffect(() => {
-    if (failed) haptics.error()
-  }, [failed])
+    if (unsaved) haptics.error()
+  }, [unsaved])
 
-  if (!failed) return null
+  if (!unsaved && !unsent) return null
   return (
     <ScrollView className="max-h-[40%] shrink-0 grow-0">
-      <Notice tone="danger" message={t("assessment.saveFailed")} className="rounded-none px-4">
-        <Button size="sm" label={t("common.retry")} onPress={retry} />
-      </Notice>
+      {unsaved ? (
+        <Notice tone="danger" message={t("assessment.saveFailed")} className={EDGE_TO_EDGE}>
+          <Button size="sm" label={t("common.retry")} onPress={retry} />
+        </Notice>
+      ) : (
+        <Refusal visitId={visitId} />
+      )}
     </ScrollView>
   )
 }
 
-/** Why the server has not taken the visit. Its queue is read only once there is a failure in it. */
-export function SendFailure() {
-  const { visitId } = useRun()
-  return useSyncState(visitId) === "failed" && <SyncFailure id={visitId} className="mx-4 mt-3" />
+/** A weak signal mends itself, so it is left to the header's pill and takes no room from the work. */
+function Refusal({ visitId }: { visitId: string }) {
+  const remedy = useQueueRow(visitId)?.failure?.remedy
+  return remedy !== "retry" && <SyncFailure id={visitId} className={EDGE_TO_EDGE} />
 }

@@ -27,11 +27,16 @@ export function Overview({ visit, template, results, details, onOpenSection }: O
       <SyncFailure id={visit.id} />
       <LateWork visitId={visit.id} template={template} />
       <ScoreCard visit={visit} score={results.score} />
+      {/* In pairs, so that large text wraps them two by two. */}
       <View className="flex-row flex-wrap gap-y-2 border-y border-border py-3">
-        <Count label={t("report.counts.failed")} value={results.failures.length} alarming />
-        <Count label={t("report.counts.notApplicable")} value={results.notApplicable} />
-        <Count label={t("report.counts.photos")} value={results.photos} />
-        <Count label={t("report.counts.items")} value={visit.action_items.length} />
+        <View className="grow flex-row">
+          <Count label={t("report.counts.failed")} value={results.failures.length} alarming />
+          <Count label={t("report.counts.notApplicable")} value={results.notApplicable} />
+        </View>
+        <View className="grow flex-row">
+          <Count label={t("report.counts.photos")} value={results.photos} />
+          <Count label={t("report.counts.items")} value={visit.action_items.length} />
+        </View>
       </View>
       <SectionScores
         sections={results.sections}
@@ -58,7 +63,7 @@ function Count({ label, value, alarming }: CountProps) {
       accessible
       role="group"
       aria-label={t("common.labelledValue", { label, value })}
-      className="min-w-[25%] grow items-center px-0.5"
+      className="min-w-16 grow items-center px-0.5"
     >
       <Text variant="title" tone={alarming && value > 0 ? "danger" : "default"}>
         {format.number(value)}

@@ -1,12 +1,13 @@
 import type { TemplateDetail } from "@jawla/domain"
-import { FlashList, type FlashListRef } from "@shopify/flash-list"
-import { type ReactNode, useRef } from "react"
+import { FlashList } from "@shopify/flash-list"
+import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Overview } from "@/components/report/overview"
 import { ReportRow } from "@/components/report/report-row"
 import { type Row, rowsOf } from "@/components/report/report-rows"
 import { useVisitAnswers } from "@/hooks/use-answers"
+import { useListJump } from "@/hooks/use-list-jump"
 import { useMeasuredWidth } from "@/hooks/use-measured-width"
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh"
 import { cn } from "@/lib/cn"
@@ -30,17 +31,12 @@ export function VisitReport({ visit, template, details, onRefresh }: VisitReport
   const { width, onLayout } = useMeasuredWidth()
   const { bottom } = useSafeAreaInsets()
   const pull = usePullToRefresh(onRefresh)
-  const list = useRef<FlashListRef<Row>>(null)
+  const { jumpTo, listProps } = useListJump<Row>()
 
   const results = resultsOf(visit, template, answers)
   const rows = rowsOf(visit, results, answers)
   const twoColumns = width >= TWO_COLUMNS_FROM
   const padding = { paddingBottom: bottom + END_PADDING }
-
-  function showSection(sectionId: string) {
-    const index = rows.findIndex(({ id }) => id === sectionId)
-    void list.current?.scrollToIndex({ index, animated: false })
-  }
 
   const overview = (
     <Overview
@@ -48,7 +44,7 @@ export function VisitReport({ visit, template, details, onRefresh }: VisitReport
       template={template}
       results={results}
       details={details}
-      onOpenSection={showSection}
+      onOpenSection={(sectionId) => jumpTo(rows.findIndex(({ id }) => id === sectionId))}
     />
   )
 
@@ -63,7 +59,7 @@ export function VisitReport({ visit, template, details, onRefresh }: VisitReport
         </View>
       )}
       <FlashList
-        ref={list}
+        {...listProps}
         {...(onRefresh && pull)}
         data={rows}
         keyExtractor={({ type, id }) => `${type}:${id}`}

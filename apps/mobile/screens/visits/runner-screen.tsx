@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { CriteriaList } from "@/components/assessment/criteria-list"
 import { EvidencePane } from "@/components/assessment/evidence-pane"
 import { IndexPane } from "@/components/assessment/index-hosts"
-import { SaveFailure } from "@/components/assessment/run-alerts"
+import { RunAlerts } from "@/components/assessment/run-alerts"
 import { RunFooter } from "@/components/assessment/run-footer"
 import { RunStatus } from "@/components/assessment/run-status"
 import { type OpenVisit, VisitUnderWay } from "@/components/assessment/visit-under-way"
@@ -49,7 +49,7 @@ function Runner({ visit, template, start }: OpenVisit & { start: Bookmark }) {
       <View className={cn("flex-1 flex-row border-border", !onPhone && "border-t")}>
         {!onPhone && <IndexPane notes={visit.notes} />}
         <View className="flex-1" onLayout={onLayout}>
-          <SaveFailure />
+          <RunAlerts />
           <CriteriaList historyOf={historyOf} width={width} besidePane={withEvidence} />
           <RunFooter notes={visit.notes} withIndex={onPhone} />
         </View>

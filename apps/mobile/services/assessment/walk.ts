@@ -7,8 +7,8 @@ export interface Place {
   section: number
   /** Settled when the section opens, so that no criterion leaves from under the thumb. */
   criteria: Criterion[]
-  /** What to bring into view. Each request is a new object, also for the same criterion. */
-  destination: { criterionId: string | undefined }
+  /** Counts the moves, after each of which the chosen criterion is brought into view. */
+  moves: number
   /** The criterion last touched or led to. */
   chosenId: string | undefined
   /** Whether the chosen criterion's observation is open for typing. */
@@ -26,6 +26,7 @@ export type Walk = ReturnType<typeof createWalk>
 
 /** The ways to move through a checklist: by section, to a criterion, and from gap to gap. */
 export function createWalk(template: TemplateDetail, progress: ProgressTracker, start: Bookmark) {
+  let moves = 0
   const all = criteriaOf(template)
   const criteriaIn = (section: number) => template.sections[section]?.criteria ?? []
 
@@ -42,8 +43,7 @@ export function createWalk(template: TemplateDetail, progress: ProgressTracker, 
       (each) => !unansweredOnly || each.id === criterionId || progress.isUnfinished(each),
     )
     const chosenId = (criteria.find(({ id }) => id === criterionId) ?? criteria[0])?.id
-    const destination = { criterionId: chosenId }
-    return { section, criteria, destination, chosenId, writing: false, unansweredOnly }
+    return { section, criteria, moves: ++moves, chosenId, writing: false, unansweredOnly }
   }
 
   const store = createStore<Place>(() => ({
@@ -67,7 +67,6 @@ export function createWalk(template: TemplateDetail, progress: ProgressTracker, 
   return {
     store,
     openSection,
-    goTo,
     goToFirstGap: () => goToGapFrom(0),
     goToNextGap: () => goToGapFrom(all.findIndex(({ id }) => id === place().chosenId) + 1),
     stopGuiding: () => move({ guided: false }),
