@@ -16,7 +16,9 @@ export function personLabel(userId: PgColumn) {
   return one(label, { from: users, where: eq(users.id, userId) })
 }
 
-export const optionalPersonLabel: (userId: PgColumn) => SQL<PersonLabel | null> = personLabel
+export function optionalPersonLabel(userId: PgColumn): SQL<PersonLabel | null> {
+  return personLabel(userId)
+}
 
 export function branchLabel(branchId: PgColumn) {
   const label = jsonObject(columnsIn(branchLabelSchema, branches))

@@ -69,7 +69,9 @@ export function one<Of extends Field>(value: Of, rows: Rows): SQL<ValueOf<Of>> {
   return sql`(${select(value, rows)})`
 }
 
-export const oneOrNull: <Of extends Field>(value: Of, rows: Rows) => SQL<ValueOf<Of> | null> = one
+export function oneOrNull<Of extends Field>(value: Of, rows: Rows): SQL<ValueOf<Of> | null> {
+  return one(value, rows)
+}
 
 export function arrayOf(value: Field, rows: Rows): SQL {
   return sql`array(${select(value, rows)})`

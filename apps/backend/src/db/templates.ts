@@ -49,14 +49,12 @@ export const { require: requireTemplate } = lookups("template", {
   json: () => detailJson,
 })
 
-export const { require: requireTemplateSummary, lock: lockTemplateSummary } = lookups(
-  "template_summary",
-  {
-    from: templates,
-    visibleTo: templateVisibleTo,
-    json: () => jsonObject(templateColumns),
-  },
-)
+const summaries = lookups("template_summary", {
+  from: templates,
+  visibleTo: templateVisibleTo,
+  json: () => jsonObject(templateColumns),
+})
+export const requireTemplateSummary = summaries.require
 
 export function listTemplates(db: Queryable, caller: Caller, query: TemplateQuery) {
   const where = and(templateVisibleTo(caller), matches(templates.status, query.status))
@@ -71,7 +69,7 @@ export function listTemplates(db: Queryable, caller: Caller, query: TemplateQuer
 /** Changes to any version of a template take turns on the row of its first version. */
 export async function lockFamilyOf(tx: Queryable, caller: Caller, id: string) {
   const { family_id } = await requireTemplateSummary(tx, caller, id)
-  await lockTemplateSummary(tx, caller, family_id)
+  await summaries.lock(tx, caller, family_id)
   return {
     template: await requireTemplate(tx, caller, id),
     family: await tx
