@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next"
 import { type ScrollViewProps, View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { CriterionRow } from "@/components/assessment/criterion-row"
+import { PauseWhenCovered } from "@/components/assessment/pause-when-covered"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Switch } from "@/components/ui/switch"
@@ -30,22 +31,29 @@ export function CriteriaList({ historyOf, width, besidePane }: CriteriaListProps
   const criteria = usePlace((place) => place.criteria)
   const placeKeeping = useListPlace(width)
   return (
-    <FlashList
-      {...placeKeeping}
-      data={criteria}
-      keyExtractor={({ id }) => id}
-      // A row is reused only in another section, so focus never passes to a different criterion.
-      getItemType={(_, index) => index}
-      maxItemsInRecyclePool={0}
-      renderItem={({ item }) => (
-        <CriterionRow criterion={item} width={width} besidePane={besidePane} {...historyOf(item)} />
-      )}
-      renderScrollComponent={KeyboardScroller}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={ListHead}
-      ListEmptyComponent={SectionDone}
-      ListFooterComponent={criteria.length > 0 ? ClearHint : null}
-    />
+    <PauseWhenCovered>
+      <FlashList
+        {...placeKeeping}
+        data={criteria}
+        keyExtractor={({ id }) => id}
+        // A row is reused only in another section, so focus never passes to a different criterion.
+        getItemType={(_, index) => index}
+        maxItemsInRecyclePool={0}
+        renderItem={({ item }) => (
+          <CriterionRow
+            criterion={item}
+            width={width}
+            besidePane={besidePane}
+            {...historyOf(item)}
+          />
+        )}
+        renderScrollComponent={KeyboardScroller}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={ListHead}
+        ListEmptyComponent={SectionDone}
+        ListFooterComponent={criteria.length > 0 ? ClearHint : null}
+      />
+    </PauseWhenCovered>
   )
 }
 

@@ -3,6 +3,7 @@ import { FlashList } from "@shopify/flash-list"
 import type { ReactNode } from "react"
 import { ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { PauseWhenCovered } from "@/components/assessment/pause-when-covered"
 import { Overview } from "@/components/report/overview"
 import { ReportRow } from "@/components/report/report-row"
 import { type Row, rowsOf } from "@/components/report/report-rows"
@@ -58,17 +59,19 @@ export function VisitReport({ visit, template, details, onRefresh }: VisitReport
           <ScrollView contentContainerStyle={padding}>{overview}</ScrollView>
         </View>
       )}
-      <FlashList
-        {...listProps}
-        {...(onRefresh && pull)}
-        data={rows}
-        keyExtractor={({ type, id }) => `${type}:${id}`}
-        getItemType={({ type }) => type}
-        renderItem={({ item }) => <ReportRow row={item} visit={visit} />}
-        ListHeaderComponent={twoColumns ? null : overview}
-        contentContainerStyle={padding}
-        tabIndex={0}
-      />
+      <PauseWhenCovered>
+        <FlashList
+          {...listProps}
+          {...(onRefresh && pull)}
+          data={rows}
+          keyExtractor={({ type, id }) => `${type}:${id}`}
+          getItemType={({ type }) => type}
+          renderItem={({ item }) => <ReportRow row={item} visit={visit} />}
+          ListHeaderComponent={twoColumns ? null : overview}
+          contentContainerStyle={padding}
+          tabIndex={0}
+        />
+      </PauseWhenCovered>
     </View>
   )
 }
