@@ -4,7 +4,7 @@ walk("branches", "operations", async ({ app, t, sample, stop }) => {
   await app.openArea("Branches")
   await app.find("radio", t("branches.sorts.lowest_score")).click()
   await stop("list")
-  await app.openLink(`/branches/${sample.branches.olaya.id}`)
+  await app.row(sample.branches.olaya.code).click()
   await stop("detail")
   await app.tap(t("branches.deactivate.action"))
   await stop("deactivate")
