@@ -68,3 +68,12 @@ test("a hardware keyboard opens a sheet, chooses in it, and gets its place back"
   await expect(picker).toBeFocused()
   await expect(picker).toContainText("Olaya")
 })
+
+test("a link with filters that make no sense opens its list without them", async ({
+  org,
+  launch,
+}) => {
+  const app = await launch({ as: org.operations })
+  await app.openLink("/visits?tab=nonsense&from=2027-02-30")
+  await expect(app.text("No visits scheduled")).toBeVisible()
+})

@@ -8,6 +8,12 @@ import type {
 } from "@jawla/domain"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
 
+/** `open` is scheduled and in progress together, as Home counts them. */
+export const VISIT_TABS = ["upcoming", "in_progress", "completed", "cancelled", "open"] as const
+export const ITEM_SCOPES = ["mine", "branch", "all", "to_verify"] as const
+export const DUE_FILTERS = ["overdue", "today", "week", "month"] as const
+export const TEMPLATE_TABS = ["current", "retired"] as const
+
 /** A list's filters, and the record that is open beside it. */
 type List<Filters = object> = (Partial<Filters> & { selected?: string }) | undefined
 
@@ -22,8 +28,7 @@ export type Routes = {
   Settings: undefined
 
   Visits: List<{
-    /** `open` is scheduled and in progress together, as Home counts them. */
-    tab: "upcoming" | "in_progress" | "completed" | "cancelled" | "open"
+    tab: (typeof VISIT_TABS)[number]
     branchId: string
     from: Day
     to: Day
@@ -34,9 +39,9 @@ export type Routes = {
   Summary: { id: string }
 
   ActionItems: List<{
-    scope: "mine" | "branch" | "all" | "to_verify"
+    scope: (typeof ITEM_SCOPES)[number]
     status: ActionItemStatus[]
-    due: "overdue" | "today" | "week" | "month"
+    due: (typeof DUE_FILTERS)[number]
     branchId: string
   }>
   ActionItem: { id: string }
@@ -53,7 +58,7 @@ export type Routes = {
   Branch: { id: string }
   BranchForm: { id?: string } | undefined
 
-  Templates: List<{ tab: "current" | "retired" }>
+  Templates: List<{ tab: (typeof TEMPLATE_TABS)[number] }>
   Template: { id: string }
   TemplateEditor: { id?: string } | undefined
 

@@ -13,9 +13,9 @@ import { useFormat } from "@/context/format"
 import { useProfile } from "@/context/session"
 import { useActionItems } from "@/hooks/use-action-items"
 import { useSelection } from "@/hooks/use-selection"
-import type { ScreenProps } from "@/lib/routes"
+import { DUE_FILTERS, type ScreenProps } from "@/lib/routes"
 import { ActionItemDetail } from "@/screens/action-items/action-item-screen"
-import { DUE_FILTERS, itemFilters, scopesFor } from "@/screens/action-items/item-filters"
+import { itemFilters, scopesFor } from "@/screens/action-items/item-filters"
 
 export function ActionItemsScreen({ route, navigation }: ScreenProps<"ActionItems">) {
   const { t } = useTranslation()
@@ -23,7 +23,7 @@ export function ActionItemsScreen({ route, navigation }: ScreenProps<"ActionItem
   const profile = useProfile()
   const selection = useSelection("ActionItem")
   const { status, branchId } = route.params ?? {}
-  const due = DUE_FILTERS.find((filter) => filter === route.params?.due)
+  const due = route.params?.due
   const { scope, scopes } = scopesFor(profile, route.params?.scope)
   const list = useActionItems(itemFilters({ scope, status, due, branchId }, profile, today))
 

@@ -5,7 +5,6 @@ import type { ActionItemFilters } from "@/services/sync/views/list-rules"
 type Params = NonNullable<Routes["ActionItems"]>
 type Scope = NonNullable<Params["scope"]>
 
-export const DUE_FILTERS = ["overdue", "today", "week", "month"] as const
 const DAYS_AHEAD = { today: 0, week: 7, month: 30 }
 
 // The list runs by due date, so verified items from long ago would otherwise fill its top.

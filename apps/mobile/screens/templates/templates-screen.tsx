@@ -11,11 +11,10 @@ import { SegmentedControl } from "@/components/ui/segmented-control"
 import { useFormat } from "@/context/format"
 import { useSelection } from "@/hooks/use-selection"
 import { useTemplates } from "@/hooks/use-templates"
-import type { ScreenProps } from "@/lib/routes"
+import { type ScreenProps, TEMPLATE_TABS } from "@/lib/routes"
 import { TemplateDetail } from "@/screens/templates/template-screen"
 import { TemplateStatus } from "@/screens/templates/template-status"
 
-const TABS = ["current", "retired"] as const
 const STATUSES = { current: ["draft", "published"], retired: ["retired"] } as const
 
 export function TemplatesScreen({ route, navigation }: ScreenProps<"Templates">) {
@@ -36,7 +35,7 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<"Templates">)
         <SegmentedControl
           tabs
           label={t("navigation.Templates")}
-          options={TABS.map((value) => ({ value, label: t(`templates.tabs.${value}`) }))}
+          options={TEMPLATE_TABS.map((value) => ({ value, label: t(`templates.tabs.${value}`) }))}
           value={tab}
           onChange={(value) => navigation.setParams({ tab: value })}
           className="mx-4 mb-2"
