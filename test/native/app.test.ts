@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import * as ImagePicker from "expo-image-picker"
-import { Dimensions, Platform, StyleSheet } from "react-native"
+import { Dimensions, Linking, Platform, StyleSheet } from "react-native"
 import {
   act,
   configure,
@@ -180,6 +180,43 @@ describe.each([
       await layOut()
       expect(screen.queryByRole("heading", { name: t("navigation.Home") })).toBeNull()
     }
+    await signOut()
+  })
+
+  test("leads from a denied camera to the gallery, and from a denied gallery to settings", async () => {
+    const denied = { status: "denied", granted: false, canAskAgain: true }
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValue(denied)
+    ImagePicker.launchImageLibraryAsync.mockRejectedValueOnce(new Error("Restricted"))
+    const openSettings = jest.spyOn(Linking, "openSettings").mockClear().mockResolvedValue()
+    await signIn(operations)
+    await followLink("request-form")
+
+    await press(t("photos.add"))
+    await layOut()
+    await screen.findByText(t("photos.cameraDenied"))
+    await press(t("photos.fromGallery"))
+    finishClosingSheets()
+    await waitFor(() => layOut().then(() => screen.getByText(t("photos.bothDenied"))))
+    await press(t("photos.openSettings"))
+    finishClosingSheets()
+    expect(openSettings).toHaveBeenCalledTimes(1)
+
+    ImagePicker.getCameraPermissionsAsync.mockResolvedValue({ status: "granted", granted: true })
+    disk.files.set("file:///cache/gallery.png", { width: 800, height: 600 })
+    ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({
+      assets: [{ uri: "file:///cache/gallery.png" }],
+    })
+    await press(t("photos.add"))
+    await press(t("photos.fromGallery"))
+    finishClosingSheets()
+    const first = t("photos.position", { number: 1, total: 1 })
+    await press(first)
+    await press(t("photos.zoomIn"))
+    await screen.findByRole("button", { name: t("photos.zoomOut") })
+    await press(t("photos.remove.action"))
+    await press(t("common.remove"))
+    finishClosingSheets()
+    await waitFor(() => expect(screen.queryByLabelText(first)).toBeNull())
     await signOut()
   })
 })
