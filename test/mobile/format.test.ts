@@ -1,5 +1,5 @@
 import { fault, FIELD_FAULTS } from "@jawla/domain"
-import { describe, expect, test } from "vitest"
+import { describe, expect, test, vi } from "vitest"
 import { describeFault } from "@/lib/field-faults"
 import { createFormatter } from "@/lib/format"
 import { i18n } from "@/lib/i18n"
@@ -37,6 +37,21 @@ describe("dates", () => {
     expect(createFormatter("en", "Africa/Cairo", "2027-03-14").dateTime(instant)).toBe(
       "Yesterday, 11:05 PM",
     )
+  })
+
+  test.each([
+    ["9:05", "9:05 AM"],
+    ["9:05\u202fpm", "9:05 PM"],
+    ["12:05 am", "12:05 AM"],
+    ["12:05 PM", "12:05 PM"],
+  ])("a time that an iPhone words as %s shows as %s", (worded, time) => {
+    const clock = { format: () => worded }
+    const intl = vi.spyOn(Intl, "DateTimeFormat").mockImplementationOnce(function () {
+      return clock
+    })
+    const onIphone = createFormatter("en", "Asia/Riyadh", "2027-03-14")
+    intl.mockRestore()
+    expect(onIphone.dateTime("2027-03-14T09:05:00.000Z")).toBe(`Today, ${time}`)
   })
 })
 

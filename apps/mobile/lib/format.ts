@@ -20,6 +20,13 @@ const CALENDAR_NAMES = { ar, en: enUS }
 const FACT_SEPARATORS = { ar: "، ", en: " · " }
 const NO_VALUE = "—"
 
+/** An iPhone may drop the hour's zero, or follow its own 12-hour setting, whatever was asked for. */
+function toIsoTime(shown: string): string {
+  const [hour, minute] = shown.split(/\D+/)
+  const hours = /[ap]m/i.test(shown) ? (Number(hour) % 12) + (/pm/i.test(shown) ? 12 : 0) : hour
+  return `${String(hours).padStart(2, "0")}:${minute}`
+}
+
 export type Formatter = ReturnType<typeof createFormatter>
 
 /** Digits, scores and Gregorian dates for one reader, in the organization's time zone. */
@@ -53,7 +60,7 @@ export function createFormatter(locale: Locale, timeZone: string, today: Day) {
 
   // On a day when no zone changed its clocks, so that the device's own zone cannot shift the hour.
   const time = (instant: Instant) =>
-    calendar(`2001-01-15T${clock.format(new Date(instant))}`, "h:mm a")
+    calendar(`2001-01-15T${toIsoTime(clock.format(new Date(instant)))}`, "h:mm a")
 
   return {
     locale,
