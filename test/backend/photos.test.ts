@@ -71,6 +71,8 @@ test("an id that is sent again, by anyone, never replaces the photo", async () =
   const again = { id: photo.id, bytes: await drawPhoto({ width: 90 }) }
   expect((await upload(again)).body).toEqual(photo)
   expect(await outcome(upload({ ...again, by: world.operations }))).toBe("404 not_found")
+  const other = await manager.api.post("/requests", world.requestBody(request.branch))
+  expect(await outcome(upload({ ...again, owner_id: other.id }))).toBe("404 not_found")
   expect(jpeg.equals(await manager.api.get(`/photos/${photo.id}`))).toBe(true)
   expect(await newFiles()).toEqual([photo.storage_key])
 })

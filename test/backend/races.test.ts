@@ -121,6 +121,20 @@ describe("a photo", () => {
 })
 
 describe("of two at once, only the first", () => {
+  test("starts or cancels a visit, unless the start was made earlier", async () => {
+    const [a, b] = [await world.scheduledVisit(), await world.scheduledVisit()]
+    const start = ({ url }) => [
+      inspector,
+      "PATCH",
+      url,
+      { status: "in_progress", started_at: minutesAgo(5) },
+    ]
+    const cancel = ({ url }) => [operations, "PATCH", url, { status: "cancelled" }]
+    expect(await race("visits", a.id, start(a), cancel(a))).toEqual(["200", "409 status_changed"])
+    expect(await race("visits", b.id, cancel(b), start(b))).toEqual(["200", "200"])
+    expect((await operations.api.get(b.url)).status).toBe("in_progress")
+  })
+
   test("starts a template's next draft", async () => {
     const { id } = await world.org.addTemplate()
     const draft = () => [operations, "POST", `/templates/${id}/versions`, { id: randomUUID() }]

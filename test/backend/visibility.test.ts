@@ -149,6 +149,14 @@ describe("a reused id", () => {
     expect((await operations.api.get(second)).status).toBe("open")
   })
 
+  test("of a template is not taken for its next version", async () => {
+    const [template, other] = [await world.org.addTemplate(), await world.org.addTemplate()]
+    for (const { id } of [template, other]) {
+      const reply = operations.api.attempt("POST", `/templates/${template.id}/versions`, { id })
+      expect(await outcome(reply)).toBe("404 not_found")
+    }
+  })
+
   test("of a criterion leaves its template whole, and makes no other", async () => {
     const template = await world.org.addTemplate()
     const copy = templateBody([[{ id: criteriaOf(template)[0].id }]])

@@ -29,8 +29,8 @@ export async function readAnswers(db: Queryable, visitId: string, ids?: string[]
   return new Map(rows.map(({ answer }) => [answer.criterion_id, answer]))
 }
 
-// The rows travel as one JSON value, so that one prepared statement serves any number of them.
-const upsert = prepared("write_answers", (db) => {
+/** `rows` is one JSON value, so that one prepared statement serves any number of answers. */
+export function upsertAnswers(db: Queryable) {
   const columns = Object.keys(getTableColumns(answers)).map((name) => sql.identifier(name))
   const rows = sql`json_populate_recordset(null::${answers}, ${sql.placeholder("rows")})`
   return db
@@ -45,7 +45,9 @@ const upsert = prepared("write_answers", (db) => {
         updated_at: sql`excluded.updated_at`,
       },
     })
-})
+}
+
+const upsert = prepared("write_answers", upsertAnswers)
 
 /** The caller holds the visit's lock, and has decided that these win. */
 export async function saveAnswers(tx: Queryable, winners: Answer[]): Promise<void> {

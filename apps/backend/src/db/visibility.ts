@@ -97,10 +97,7 @@ export function photoVisibleTo(viewer: Viewer) {
   const seesAnswer = or(
     anyRow({ from: visits, where: and(eq(visits.id, answers.visit_id), visitVisibleTo(viewer)) }),
     seesItem(
-      and(
-        eq(actionItems.visit_id, answers.visit_id),
-        eq(actionItems.criterion_id, answers.criterion_id),
-      ),
+      and(eq(actionItems.visit_id, answers.visit_id), eq(actionItems.answer_id, answers.id)),
     ),
   )
   const seesOwner = or(

@@ -1,5 +1,14 @@
-import { addDays, type NewVisit, type Visit, type VisitQuery, visitSchema } from "@jawla/domain"
+import {
+  addDays,
+  type Answer,
+  type NewVisit,
+  type Visit,
+  type VisitQuery,
+  visitSchema,
+  type VisitState,
+} from "@jawla/domain"
 import { and, eq, gte, isNotNull, isNull, lt, lte, or, type SQL, sql } from "drizzle-orm"
+import { upsertAnswers } from "./answers"
 import type { Caller } from "./callers"
 import type { Queryable } from "./connection"
 import { startOfDay } from "./days"
@@ -86,14 +95,24 @@ export async function insertVisit(db: Queryable, caller: Caller, visit: NewVisit
 
 const isThisVisit = eq(visits.id, sql.placeholder("id"))
 
-const writeState = prepared("write_visit", (db) =>
-  db
+const STATE = [
+  "status",
+  "inspector_id",
+  "planned_date",
+  "started_at",
+  "cancelled_at",
+  "notes",
+] as const satisfies (keyof VisitState)[]
+
+const writeState = prepared("write_visit", (db) => {
+  const unchanged = STATE.map(
+    (name) => sql`${visits[name]} is not distinct from ${sql.placeholder(`old_${name}`)}`,
+  )
+  return db
     .update(visits)
-    .set(
-      placeholders("status", "inspector_id", "planned_date", "started_at", "cancelled_at", "notes"),
-    )
-    .where(isThisVisit),
-)
+    .set(placeholders(...STATE))
+    .where(and(isThisVisit, ...unchanged))
+})
 
 const writeCompletion = prepared("complete_visit", (db) => {
   const { branch_id, completed_at, score } = visits
@@ -106,20 +125,26 @@ const writeCompletion = prepared("complete_visit", (db) => {
   )
   const isLatest = or(isNull(branches.scored_at), lte(branches.scored_at, visit.completed_at))
   return db
-    .with(visit)
+    .with(db.$with("saved").as(upsertAnswers(db)), visit)
     .update(branches)
     .set({ latest_score: sql`${visit.score}`, scored_at: sql`${visit.completed_at}` })
     .from(visit)
     .where(and(eq(branches.id, visit.branch_id), isNotNull(visit.score), isLatest))
 })
 
-export async function updateVisit(tx: Queryable, visit: Visit): Promise<Visit> {
-  await writeState(tx, visit)
-  return visit
+/** False, with nothing written, if the visit has changed since it was read as `before`. */
+export async function updateVisit(db: Queryable, before: Visit, after: Visit): Promise<boolean> {
+  const old = Object.fromEntries(STATE.map((name) => [`old_${name}`, before[name]]))
+  const { rowCount } = await writeState(db, { ...old, ...after })
+  return rowCount === 1
 }
 
 /** Also makes the score its branch's latest, unless a later visit arrived first. */
-export async function completeVisit(tx: Queryable, visit: Visit): Promise<Visit> {
-  await writeCompletion(tx, visit)
+export async function completeVisit(
+  tx: Queryable,
+  visit: Visit,
+  lastAnswers: Answer[],
+): Promise<Visit> {
+  await writeCompletion(tx, { ...visit, rows: JSON.stringify(lastAnswers) })
   return visit
 }

@@ -89,7 +89,8 @@ export const photoUploadRoutes: Routes = async (app, { db, photos, clock }) => {
         .transaction((tx) => record(tx, caller, photo))
         .catch(async (error: unknown) => {
           // After any failure but a refusal the commit may have gone through, so the file stays.
-          if (error instanceof Problem) await photos.remove(photo.storage_key)
+          const isRefusal = error instanceof Problem && error.status < 500
+          if (isRefusal) await photos.remove(photo.storage_key)
           throw error
         })
       if (!recorded.needsFile) await photos.remove(photo.storage_key)

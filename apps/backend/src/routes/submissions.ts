@@ -6,9 +6,10 @@ import {
   Problem,
   scoreOf,
   submissionSchema,
+  type Visit,
   visitSchema,
 } from "@jawla/domain"
-import { readAnswers, saveAnswers } from "../db/answers"
+import { readAnswers } from "../db/answers"
 import { findMissingPhotos } from "../db/photos"
 import { completeVisit, lockVisit } from "../db/visits"
 import { type ChecklistRoutes, conductedBy, winningEdits } from "./conducting"
@@ -49,13 +50,13 @@ export const submissionRoutes: ChecklistRoutes = async (app, { db, clock, checkl
         const gaps = findGaps(criteria, verdictOf, (id) => Boolean(stored.get(id)?.photos.length))
         if (gaps.length > 0) throw new Problem("visit_has_gaps", { gaps })
 
-        await saveAnswers(tx, [...winners.values()])
-        return completeVisit(tx, {
+        const completed: Visit = {
           ...visit,
           status: "completed",
           completed_at: notAfter(body.completed_at, now),
           score: scoreOf(criteria, verdictOf),
-        })
+        }
+        return completeVisit(tx, completed, [...winners.values()])
       }),
   )
 }

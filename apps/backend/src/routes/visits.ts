@@ -6,27 +6,36 @@ import {
   hasEdits,
   newVisitSchema,
   pageOf,
+  type Visit,
+  type VisitChange,
   visitChangeSchema,
   visitDetailSchema,
   visitQuerySchema,
   visitSchema,
 } from "@jawla/domain"
 import { requireBranch } from "../db/branches"
+import type { Caller } from "../db/callers"
 import { requireTemplateSummary } from "../db/templates"
 import { requireUser } from "../db/users"
 import { requireVisitDetail } from "../db/visit-details"
-import {
-  findVisit,
-  insertVisit,
-  listVisits,
-  lockVisit,
-  requireVisit,
-  updateVisit,
-} from "../db/visits"
+import { findVisit, insertVisit, listVisits, requireVisit, updateVisit } from "../db/visits"
 import { idParams } from "./input"
 import type { Routes } from "./services"
 
 export const visitRoutes: Routes = async (app, { db, clock }) => {
+  /** Takes no lock, which halves a start's round trips. A change that is overtaken is decided anew. */
+  async function changeVisit(caller: Caller, id: string, change: VisitChange): Promise<Visit> {
+    const visit = await requireVisit(db, caller, id)
+    const now = clock()
+    const today = dayIn(caller.time_zone, now)
+    const edits = decideVisitChange(caller, visit, change, { now, today })
+    if (!hasEdits(edits)) return visit
+    const successor = edits.inspector_id && (await requireUser(db, caller, edits.inspector_id))
+    if (successor) assertCanInspect(successor)
+    const changed = { ...visit, ...edits, inspector: successor || visit.inspector }
+    return (await updateVisit(db, visit, changed)) ? changed : changeVisit(caller, id, change)
+  }
+
   app.get(
     "/visits",
     {
@@ -82,18 +91,6 @@ export const visitRoutes: Routes = async (app, { db, clock }) => {
         response: { 200: visitSchema },
       },
     },
-    ({ caller, params, body }) =>
-      db.transaction(async (tx) => {
-        const visit = await lockVisit(tx, caller, params.id)
-        const now = clock()
-        const edits = decideVisitChange(caller, visit, body, {
-          now,
-          today: dayIn(caller.time_zone, now),
-        })
-        if (!hasEdits(edits)) return visit
-        const successor = edits.inspector_id && (await requireUser(tx, caller, edits.inspector_id))
-        if (successor) assertCanInspect(successor)
-        return updateVisit(tx, { ...visit, ...edits, inspector: successor || visit.inspector })
-      }),
+    ({ caller, params, body }) => changeVisit(caller, params.id, body),
   )
 }
