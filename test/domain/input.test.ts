@@ -66,11 +66,25 @@ describe("input as people type it", () => {
     })
   })
 
-  test("an instant in any zone is kept in one sortable form", () => {
-    const { completed_at } = domain.submissionSchema.parse({
-      completed_at: "2027-01-07T01:30:00+03:00",
-    })
+  test.each(["٢٠٢٧-٠١-٠٧", " 2027-01-07\n"])("%j is a date", (due_date) => {
+    expect(domain.newRequestSchema.parse(request({ due_date })).due_date).toBe("2027-01-07")
+  })
+
+  test.each([
+    "2027-01-07T01:30:00+03:00",
+    "2027-01-07T04:00:00.000+0530",
+    "2027-01-06T17:30-05",
+    "2027-01-06T22:30Z",
+    "٢٠٢٧-٠١-٠٧T٠١:٣٠:٠٠+٠٣٠٠",
+  ])("the instant %s is kept in one sortable form", (sent) => {
+    const { completed_at } = domain.submissionSchema.parse({ completed_at: sent })
     expect(completed_at).toBe("2027-01-06T22:30:00.000Z")
+  })
+
+  test.each(["2027-01-07T01:30:00", "2027-01-07", 1799274600])("%j is not an instant", (sent) => {
+    expect(faultsOf(domain.submissionSchema, { completed_at: sent })).toEqual({
+      completed_at: "not_a_date",
+    })
   })
 })
 

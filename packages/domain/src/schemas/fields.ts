@@ -84,8 +84,17 @@ export function wholeNumber({ min, max }: { min: number; max: number }) {
 const inUsableYears = (value: string) => value >= "1900" && value < "9999"
 const notADate = { ...missingOr(fault("not_a_date")), abort: true }
 
-export const day = z.iso.date(notADate).refine(inUsableYears, notADate)
-export const instant = z.iso
-  .datetime({ offset: true, ...notADate })
+/** ISO 8601 allows `10:00+0300` for `10:00:00+03:00`, and date formatters do write it. */
+const spellOutTime = (value: string) =>
+  value
+    .replace(/T\d\d:\d\d(?=[Z+-])/, "$&:00")
+    .replace(/(T[\d:.]+[+-]\d\d)(\d\d)?$/, (_, hours, minutes = "00") => `${hours}:${minutes}`)
+
+const dateText = z.string(notADate).overwrite(cleanToken)
+
+export const day = dateText.check(z.iso.date(notADate)).refine(inUsableYears, notADate)
+export const instant = dateText
+  .overwrite(spellOutTime)
+  .check(z.iso.datetime({ offset: true, ...notADate }))
   .refine(inUsableYears, notADate)
   .transform((value) => new Date(value).toISOString())
