@@ -36,6 +36,17 @@ test.each([
   expect(await reply.json()).toMatchObject({ code, message: expect.any(String) })
 })
 
+test.each([
+  ["not valid JSON", "application/json", '{"refresh_token":"x",}'],
+  ["Content-Type", "text/plain", '{"refresh_token":"x"}'],
+  ["not UTF-8", "application/json", Buffer.from('{"refresh_token":"é"}', "latin1")],
+])("a body that cannot be read is refused with the reason: %s", async (reason, type, body) => {
+  const headers = { "content-type": type }
+  const reply = await fetch(`${backend.url}/auth/sign-out`, { method: "POST", headers, body })
+  expect(reply.status).toBe(400)
+  expect((await reply.json()).details.reason).toContain(reason)
+})
+
 test("the OpenAPI description gives a route's fields, limits, replies and need of a token", async () => {
   const { paths, components } = await (await fetch(`${backend.url}/openapi.json`)).json()
   const { requestBody, responses, security } = paths["/users/invite"].post

@@ -3,11 +3,16 @@ import type { FastifyError, FastifyReply, FastifyRequest } from "fastify"
 import type { Database } from "../db/connection"
 import { isAnswering } from "../db/health"
 
+/** For a request that cannot be read as far as its fields. */
+export function unreadable(reason: string): Problem {
+  return new Problem("invalid_input", { fields: { body: fault("invalid") }, reason })
+}
+
 async function problemOf(error: FastifyError, db: Database): Promise<Problem> {
   if (error instanceof Problem) return error
   const status = error.statusCode ?? 500
   if (status === 413) return new Problem("too_large")
-  if (status < 500) return new Problem("invalid_input", { fields: { body: fault("invalid") } })
+  if (status < 500) return unreadable(error.message)
   // A lost connection surfaces in many forms, so the database is asked rather than the error.
   return new Problem((await isAnswering(db)) ? "internal_error" : "database_unavailable")
 }

@@ -1,5 +1,7 @@
+import { isUtf8 } from "node:buffer"
 import { Problem } from "@jawla/domain"
 import type { FastifyInstance } from "fastify"
+import { unreadable } from "./errors"
 
 /** The largest submit, with 1,000 answers and 10,000 photos, holds about 17,000. */
 const MAX_VALUES = 30_000
@@ -26,8 +28,9 @@ export function readJsonBodies(app: FastifyInstance): void {
     // HTTP clients label even an empty body, each in its own way.
     if (body.length === 0) return done(null, undefined)
     if (request.mediaType !== "application/json") {
-      return done(new Problem("invalid_input", { fields: { body: "invalid" } }))
+      return done(unreadable("Content-Type must be application/json"))
     }
+    if (!isUtf8(body)) return done(unreadable("Body is not UTF-8"))
     if (body.length > MAX_VALUES && hasTooManyValues(body)) return done(new Problem("too_large"))
     void parseJson(request, body.toString(), done)
   })
