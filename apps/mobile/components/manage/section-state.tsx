@@ -29,7 +29,7 @@ export function SectionState({ state: { loading, error, refresh }, empty }: Sect
       <Text variant="small" tone="muted" className="flex-1">
         {failure ?? empty}
       </Text>
-      {error && (
+      {error && error !== "offline" && (
         <Button variant="secondary" size="sm" label={t("common.retry")} onPress={refresh} />
       )}
     </View>

@@ -85,7 +85,7 @@ export const templates: ArabicFor<typeof english> = {
     sections: "الأقسام",
     criteria: "المعايير",
     chooseSection: "اختر قسمًا أو أضف قسمًا جديدًا",
-    sectionOf: "القسم {{number}} من {{total}}",
+    sectionNumber: "القسم {{number}}",
     criterionNumber: "المعيار {{number}}",
     addSection: "إضافة قسم",
     addCriterion: "إضافة معيار",

@@ -74,7 +74,7 @@ export const templates = {
     sections: "Sections",
     criteria: "Criteria",
     chooseSection: "Choose or add a section",
-    sectionOf: "Section {{number}} of {{total}}",
+    sectionNumber: "Section {{number}}",
     criterionNumber: "Criterion {{number}}",
     addSection: "Add section",
     addCriterion: "Add criterion",

@@ -50,7 +50,7 @@ export const visits = {
   notesHint: "The inspector and the branch's managers can read these.",
   startedAt: "Started",
   completedAt: "Submitted",
-  cancelledAt: "Cancelled on",
+  cancelledAt: "Cancelled",
   start: "Start visit",
   continue: "Continue visit",
   answered: "{{part}} of {{total}} answered",

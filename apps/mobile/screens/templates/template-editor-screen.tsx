@@ -33,7 +33,7 @@ function Opening({ name, id }: { name: string; id: string | undefined }) {
 function FromServer({ name, id, kept }: { name: string; id: string; kept: Work | null }) {
   const { t } = useTranslation()
   return (
-    <WhenLoaded title={t("templates.editDraft")} query={useTemplate(id)}>
+    <WhenLoaded title={t("templates.editDraft")} query={useTemplate(kept?.draft.id ?? id)}>
       {(template) => (
         <EditorProvider name={name} start={() => ({ ...kept, ...workOn(template) })}>
           <Editor />

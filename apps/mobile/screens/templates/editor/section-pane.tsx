@@ -26,7 +26,7 @@ export function SectionPane({ id }: { id: string }) {
   return (
     <Screen>
       <AppHeader
-        title={t("templates.editor.sectionOf", { number: index + 1, total: ids.length })}
+        title={t("templates.editor.sectionNumber", { number: index + 1 })}
         actions={
           <RowTools
             of="section"
