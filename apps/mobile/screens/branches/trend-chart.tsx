@@ -15,6 +15,7 @@ import {
 
 const AXIS_WIDTH = 28
 const SCORE_WIDTH = 40
+const POINT_CENTRE = SCORE_WIDTH / 2
 const DATE_WIDTH = 92
 const MARGIN = 32
 const LABEL_HEIGHT = 20
@@ -75,7 +76,7 @@ export function TrendChart({ label, points }: TrendChartProps) {
                     score: format.score(score),
                   })}
                   className="absolute inset-y-0"
-                  style={{ left: xOf(index) - SCORE_WIDTH / 2, width: SCORE_WIDTH }}
+                  style={{ left: xOf(index) - POINT_CENTRE, width: SCORE_WIDTH }}
                 >
                   {showsScores && (
                     <Label strong text={format.score(score)} y={scoreLabelHeight(heights, index)} />
@@ -103,7 +104,7 @@ interface LabelProps {
 }
 
 /** Of a fixed size, to keep its place on the plot. The history below repeats it in scalable text. */
-function Label({ text, x = SCORE_WIDTH / 2, y, width = SCORE_WIDTH, strong }: LabelProps) {
+function Label({ text, x = POINT_CENTRE, y, width = SCORE_WIDTH, strong }: LabelProps) {
   return (
     <Text
       aria-hidden={!strong}

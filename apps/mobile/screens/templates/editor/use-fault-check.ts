@@ -31,7 +31,8 @@ export function useFaultCheck() {
   }, [store, locale])
 
   /** Whether the draft is fit for the purpose. If not, marks every fault and opens the first. */
-  return (purpose = lastPurpose.current): boolean => {
+  return (asked?: Purpose): boolean => {
+    const purpose = asked ?? lastPurpose.current
     lastPurpose.current = purpose
     const faults = faultsOf(store.getState().draft, purpose, locale)
     store.setState({ faults })
