@@ -1,6 +1,7 @@
 import type { AnswerValue } from "@jawla/domain"
 import * as RadioGroup from "@rn-primitives/radio-group"
 import { cva } from "class-variance-authority"
+import type { SyntheticEvent } from "react"
 import { pressOnSpace } from "@/components/ui/press-on-space"
 import { Text } from "@/components/ui/text"
 
@@ -13,6 +14,9 @@ const boxClasses = cva(
     },
   },
 )
+
+// As on a phone, a tap moves no focus. In a browser that would redraw the whole group a second time.
+const LEAVES_FOCUS = { onMouseDown: (event: SyntheticEvent) => event.preventDefault() }
 
 interface AnswerBoxProps {
   option: string
@@ -28,6 +32,7 @@ export function AnswerBox({ option, label, fill, width, onPress }: AnswerBoxProp
     <RadioGroup.Item
       value={option}
       {...pressOnSpace(() => onPress(option))}
+      {...LEAVES_FOCUS}
       className={boxClasses({ fill, stretches: width === undefined })}
       style={{ width }}
     >

@@ -8,6 +8,7 @@ import { EvidenceDigest } from "@/components/assessment/evidence-digest"
 import { ItemLinks } from "@/components/assessment/item-links"
 import { ObservationInput, ObservationText } from "@/components/assessment/observation"
 import { OwnedPhotos } from "@/components/photos/owned-photos"
+import { markCurrent } from "@/components/ui/mark-current"
 import { useFormat } from "@/context/format"
 import { useAnswer } from "@/hooks/use-answers"
 import { usePlace, useProgress, useRun } from "@/hooks/use-run"
@@ -71,7 +72,7 @@ export function CriterionRow({
       {besidePane ? (
         <Pressable
           role="button"
-          aria-current={chosen}
+          {...markCurrent(chosen)}
           onPress={() => walk.choose(id)}
           className="min-h-12 active:opacity-70"
         >

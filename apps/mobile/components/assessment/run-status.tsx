@@ -28,7 +28,9 @@ export function RunStatus({ stacked }: RunStatusProps) {
   const { template } = useRun()
   const { answered, total, score } = useProgress((progress) => progress)
   return (
-    <View className={cn("gap-1.5 border-b border-border px-4 pb-3", stacked && "py-4")}>
+    <View
+      className={cn("gap-1.5 border-b border-border bg-background px-4 pb-3", stacked && "py-4")}
+    >
       <View
         className={
           stacked

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next"
 import { Pressable, View } from "react-native"
 import { useShallow } from "zustand/react/shallow"
 import { Icon } from "@/components/ui/icon"
+import { markCurrent } from "@/components/ui/mark-current"
 import { ProgressBar } from "@/components/ui/progress-bar"
 import { Text } from "@/components/ui/text"
 import { useFormat } from "@/context/format"
@@ -69,7 +70,7 @@ function SectionEntry({ index, title, onOpen }: SectionEntryProps) {
   return (
     <Pressable
       role="button"
-      aria-current={isOpen}
+      {...markCurrent(isOpen)}
       onPress={() => onOpen(index)}
       className={cn(
         "min-h-14 flex-row items-center gap-2.5 rounded-control p-2 active:opacity-70",
