@@ -106,6 +106,15 @@ test("a request that hangs is never shown as synced, and is given up and sent ag
   expect(onServer.visit().status).toBe("completed")
 })
 
+test("a timeout that Android reports as a network error still spends a retry", async () => {
+  const { link, runner } = await setUpField()
+  link.fault = () => new Promise((fail) => setTimeout(fail, 30 * SECOND, "offline"))
+  await runner.start()
+  await wait(4 * MINUTE)
+
+  expect(runner.queueRow().failure).toEqual({ code: "timeout", remedy: "retry" })
+})
+
 test.each([
   ["timeout", "timeout"],
   [408, "timeout"],

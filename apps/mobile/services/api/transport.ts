@@ -27,6 +27,7 @@ interface TransportOptions {
 const TIMEOUT_MS = 30_000
 // Four photos share one weak link.
 const UPLOAD_TIMEOUT_MS = 120_000
+const TIMER_SLACK_MS = 1000
 const TIMEOUT_CODES = ["ECONNABORTED", "ETIMEDOUT"]
 
 /** Lists travel comma-separated, and an empty filter is no filter. */
@@ -35,15 +36,19 @@ function queryOf(params: Params = {}): Record<string, string> {
   return Object.fromEntries(pairs.filter(([, value]) => value !== ""))
 }
 
-function throwNoReply(error: unknown): never {
-  const timedOut = isAxiosError(error) && TIMEOUT_CODES.includes(error.code ?? "")
-  throw new AppError(timedOut ? "timeout" : "offline")
+/** Android reports a timeout as a network error, so a request that used up its time also counts. */
+function throwNoReply(error: unknown, deadline: number): never {
+  const reported = isAxiosError(error) && TIMEOUT_CODES.includes(error.code ?? "")
+  const ranOut = performance.now() > deadline - TIMER_SLACK_MS
+  throw new AppError(reported || ranOut ? "timeout" : "offline")
 }
 
 export function createTransport({ baseUrl, adapter, onContact }: TransportOptions): Transport {
   const http = axios.create({ baseURL: baseUrl, adapter, validateStatus: () => true })
 
   return async ({ method, path, schema, params, body, token, signal }) => {
+    const timeout = body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS
+    const deadline = performance.now() + timeout
     try {
       const reply = await http
         .request({
@@ -52,10 +57,10 @@ export function createTransport({ baseUrl, adapter, onContact }: TransportOption
           params: queryOf(params),
           data: body ?? (method === "POST" ? {} : undefined),
           headers: token ? { Authorization: `Bearer ${token}` } : {},
-          timeout: body instanceof FormData ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS,
+          timeout,
           signal,
         })
-        .catch(throwNoReply)
+        .catch((error: unknown) => throwNoReply(error, deadline))
       const checked = readReply(reply, schema)
       onContact(true)
       return checked

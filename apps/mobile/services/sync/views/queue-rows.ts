@@ -6,15 +6,19 @@ import type { Entry, Failure } from "@/services/sync/state/records"
 import { lateWorkOf } from "./answers"
 import { heldRecord, withUnsentWork } from "./overlay"
 import { photosOfSubject } from "./photos"
-import type { QueueRow, Remedy } from "./types"
+import type { QueueRow } from "./types"
 
 const MOVED_ON_CODES: ErrorCode[] = ["visit_completed", "status_changed", "record_closed"]
 
-function remedyFor(local: LocalData, subjectId: string, failure: Failure): Remedy {
-  if (!failure.refused) return "retry"
-  if (lateWorkOf(local, subjectId).length > 0) return "raise_item"
-  if (isAccessRefusal(failure)) return "ask_operations"
-  return MOVED_ON_CODES.includes(failure.code) ? "discard" : "correct"
+function explain(local: LocalData, subjectId: string, failure: Failure): QueueRow["failure"] {
+  const { code, refused } = failure
+  if (!refused) return { code, remedy: "retry" }
+  // Whatever got it refused at first, what now stands in its way is the completed visit.
+  if (lateWorkOf(local, subjectId).length > 0) {
+    return { code: "visit_completed", remedy: "raise_item" }
+  }
+  if (isAccessRefusal(failure)) return { code, remedy: "ask_operations" }
+  return { code, remedy: MOVED_ON_CODES.includes(code) ? "discard" : "correct" }
 }
 
 export function queueRowOf(local: LocalData, id: string): QueueRow | null {
@@ -47,7 +51,7 @@ export function queueRowOf(local: LocalData, id: string): QueueRow | null {
       creation: count("create", "start") > 0,
       submit: count("submit") > 0,
     },
-    failure: failure ? { code: failure.code, remedy: remedyFor(local, id, failure) } : null,
+    failure: failure ? explain(local, id, failure) : null,
   }
 }
 

@@ -39,7 +39,7 @@ export interface HomeView extends Pick<Home, "today" | "counts"> {
   upcoming_visits: Synced<Visit>[]
 }
 
-export type Remedy = "retry" | "ask_operations" | "correct" | "raise_item" | "discard"
+type Remedy = "retry" | "ask_operations" | "correct" | "raise_item" | "discard"
 
 export interface QueueRow {
   type: Subject["type"]
