@@ -30,7 +30,7 @@ function upload({ bytes = jpeg, by = manager, ...fields } = {}) {
   return by.api.attempt(
     "POST",
     "/photos",
-    photoForm({ owner_type: "request", owner_id: request.id, ...fields }, bytes),
+    photoForm({ id: randomUUID(), owner_type: "request", owner_id: request.id, ...fields }, bytes),
   )
 }
 
@@ -39,6 +39,11 @@ describe("an upload is refused, and leaves no file,", () => {
     ["empty", () => Buffer.alloc(0)],
     ["a PNG", () => drawPhoto({ format: "png" })],
     ["cut off within its header", () => jpeg.subarray(0, 40)],
+    ["cut off within its picture", () => jpeg.subarray(0, -200)],
+    [
+      "cut off, with an end marker in its header",
+      () => Buffer.concat([Buffer.from("ffd8ffe50004ffd9", "hex"), jpeg.subarray(2, -200)]),
+    ],
   ])("when it is %s", async (_name, bytesOf) => {
     expect(await outcome(upload({ bytes: await bytesOf() }))).toBe("415 not_jpeg")
     expect(await newFiles()).toEqual([])
@@ -75,6 +80,13 @@ test("an id that is sent again, by anyone, never replaces the photo", async () =
   expect(await outcome(upload({ ...again, owner_id: other.id }))).toBe("404 not_found")
   expect(jpeg.equals(await manager.api.get(`/photos/${photo.id}`))).toBe(true)
   expect(await newFiles()).toEqual([photo.storage_key])
+})
+
+test("an upload without an id is still known when it is repeated", async () => {
+  const form = photoForm({ owner_type: "request", owner_id: request.id }, jpeg)
+  const photo = await manager.api.post("/photos", form)
+  expect(await manager.api.post("/photos", form)).toEqual(photo)
+  expect(await heldIds()).toEqual([photo.id])
 })
 
 test("a removal frees a place, and takes the photo's files with it", async () => {
@@ -114,10 +126,5 @@ describe("a thumbnail", () => {
     await rm(join(backend.photoDir, photo.storage_key))
     expect(await thumbnailOf(photo)).toEqual(thumbnail)
     expect(await newFiles()).toHaveLength(1)
-  })
-
-  test("shows what there is of a photo that is cut short", async () => {
-    const { body: photo } = await upload({ bytes: jpeg.subarray(0, -200) })
-    expect((await sharp(await thumbnailOf(photo)).metadata()).width).toBe(320)
   })
 })

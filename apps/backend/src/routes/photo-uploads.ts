@@ -1,10 +1,11 @@
-import { randomUUID } from "node:crypto"
+import { hash } from "node:crypto"
 import multipart from "@fastify/multipart"
 import {
   fault,
   LIMITS,
   notAfter,
   type Photo,
+  photoId,
   photoSchema,
   photoUploadSchema,
   Problem,
@@ -72,12 +73,12 @@ export const photoUploadRoutes: Routes = async (app, { db, photos, clock }) => {
         response: { 201: photoSchema },
       },
     },
-    async ({ caller, body: { id = randomUUID(), file, ...upload } }, reply) => {
+    async ({ caller, body: { file, ...upload } }, reply) => {
       const now = clock()
       const photo = {
         ...upload,
         ...measureJpeg(file),
-        id,
+        id: upload.id ?? photoId(caller.id, upload, hash("sha256", file)),
         org_id: caller.org_id,
         created_by: caller.id,
         storage_key: newStorageKey(now),
