@@ -21,9 +21,13 @@ export function Switch({ label, hint, value, onChange, className }: SwitchProps)
       aria-checked={value}
       accessibilityHint={hint}
       {...pressOnSpace(() => onChange(!value))}
-      className={cn("min-h-12 flex-row items-center gap-3 active:opacity-70", className)}
+      className={cn(
+        "min-h-12 flex-row items-center justify-between gap-3 active:opacity-70",
+        className,
+      )}
     >
-      <View className="shrink grow">
+      {/* On a phone, a child that grows would stretch the switch across any row that it shares. */}
+      <View className="shrink">
         <Text variant="label">{label}</Text>
         {hint ? (
           <Text variant="caption" tone="muted">
