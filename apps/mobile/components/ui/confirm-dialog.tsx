@@ -32,7 +32,10 @@ export function ConfirmDialog({
 
   return (
     <Overlay {...overlay}>
-      <ScrollView contentContainerClassName="grow items-center justify-center px-4 py-16">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow items-center justify-center px-4 py-16"
+      >
         <View className="w-full max-w-96 rounded-sheet bg-card p-6">
           <AlertDialog.Root open onOpenChange={overlay.onClose}>
             {/* Escape is the overlay's: handled twice, it would also close a sheet beneath. */}

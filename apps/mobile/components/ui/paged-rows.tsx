@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list"
 import type { ReactElement } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ErrorState } from "@/components/ui/error-state"
 import { FLOATING_BUTTON_ROOM } from "@/components/ui/floating-button"
@@ -41,6 +41,8 @@ export function PagedRows<Item extends { id: string }>({
         // It is on by default, and would leave a newly created first row above the top edge.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        // A search's keyboard covers the last rows. A browser would take any scroll for a drag.
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
         ListHeaderComponent={header}
         ListEmptyComponent={failure ?? (list.loading ? <Skeleton /> : empty)}
         ListFooterComponent={

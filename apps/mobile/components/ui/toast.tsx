@@ -1,5 +1,6 @@
 import { useEffect } from "react"
 import { AccessibilityInfo, View } from "react-native"
+import { KeyboardStickyView } from "react-native-keyboard-controller"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { create } from "zustand"
 import { FLOATING_BUTTON_ROOM } from "@/components/ui/floating-button"
@@ -42,21 +43,23 @@ export function ToastHost() {
   const { icon, fill } = KINDS[shown.kind]
   return (
     <View
-      className="pointer-events-none absolute inset-x-4 flex-row justify-center"
+      className="pointer-events-none absolute inset-x-4"
       style={{ bottom: bottom + FLOATING_BUTTON_ROOM + 8 }}
     >
-      <View
-        role={shown.kind === "error" ? "alert" : "status"}
-        className={cn(
-          "max-w-form shrink flex-row items-center gap-2.5 rounded-sheet px-5 py-3",
-          fill,
-        )}
-      >
-        <Icon name={icon} size="sm" tone="inverse" />
-        <Text variant="label" tone="inverse" className="shrink">
-          {shown.message}
-        </Text>
-      </View>
+      <KeyboardStickyView>
+        <View
+          role={shown.kind === "error" ? "alert" : "status"}
+          className={cn(
+            "max-w-form flex-row items-center self-center gap-2.5 rounded-sheet px-5 py-3",
+            fill,
+          )}
+        >
+          <Icon name={icon} size="sm" tone="inverse" />
+          <Text variant="label" tone="inverse" className="shrink">
+            {shown.message}
+          </Text>
+        </View>
+      </KeyboardStickyView>
     </View>
   )
 }
