@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import * as ImagePicker from "expo-image-picker"
-import { Dimensions, Linking, Platform, StyleSheet } from "react-native"
+import { AccessibilityInfo, Dimensions, Linking, Platform, StyleSheet } from "react-native"
 import {
   act,
   configure,
@@ -112,6 +112,16 @@ describe.each([
     const arrow = screen.getByRole("button", { name: t("common.back") }).findByType("Text")
     expect(StyleSheet.flatten(arrow.props.style).transform).toEqual(
       device.locale === "ar" ? [{ scaleX: -1 }] : undefined,
+    )
+  })
+
+  test("tells VoiceOver, which has no live regions, that a form was refused", async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear()
+    await launch({ ...device, link })
+    await press(t("account.signIn.title"))
+    await screen.findByText(t("validation.seeFields"))
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual(
+      Platform.OS === "ios" ? [t("validation.seeFields")] : [],
     )
   })
 

@@ -1,5 +1,6 @@
 import { Pressable, View } from "react-native"
 import { Icon, type IconName } from "@/components/ui/icon"
+import { markCurrent } from "@/components/ui/mark-current"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
 
@@ -14,7 +15,7 @@ export function DrawerEntry({ icon, label, current, onPress }: MenuEntryProps) {
   return (
     <Pressable
       role="button"
-      aria-current={current && "page"}
+      {...markCurrent(current && "page")}
       onPress={onPress}
       className={cn(
         "mx-3 min-h-12 flex-row items-center gap-3 rounded-control px-3 py-2 active:bg-muted",
@@ -31,7 +32,7 @@ export function RailEntry({ icon, label, current, onPress }: MenuEntryProps) {
   return (
     <Pressable
       role="button"
-      aria-current={current && "page"}
+      {...markCurrent(current && "page")}
       onPress={onPress}
       className="items-center gap-1 rounded-control px-1 py-2 active:opacity-70"
     >

@@ -1,6 +1,7 @@
+import { useEffect } from "react"
 import { type FieldValues, useFormState } from "react-hook-form"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { AccessibilityInfo, Platform, View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
 import { Text } from "@/components/ui/text"
@@ -24,12 +25,21 @@ export function FormSubmit<Values extends FieldValues, Output>({
   const failure = errors.root?.message
   // The field at fault may have scrolled out of view.
   const hasFaults = !failure && Object.keys(errors).length > 0
+  const refusal = hasFaults ? t("validation.seeFields") : failure
+
+  // iOS has no live regions, so VoiceOver would take a refused save for a press that did nothing.
+  useEffect(() => {
+    if (refusal && !isSubmitting && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibility(refusal)
+    }
+  }, [refusal, isSubmitting])
+
   return (
     <View className="w-full gap-3">
       {failure ? <Notice tone="danger" message={failure} /> : null}
       {hasFaults && (
         <Text variant="small" tone="danger" className="text-center">
-          {t("validation.seeFields")}
+          {refusal}
         </Text>
       )}
       <Button

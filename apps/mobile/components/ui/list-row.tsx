@@ -1,6 +1,7 @@
 import type { ReactNode } from "react"
 import { Pressable, View, type ViewProps } from "react-native"
 import { Icon, type IconName } from "@/components/ui/icon"
+import { markCurrent } from "@/components/ui/mark-current"
 import { pressOnSpace } from "@/components/ui/press-on-space"
 import { Text } from "@/components/ui/text"
 import { cn } from "@/lib/cn"
@@ -61,7 +62,7 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      aria-current={selected}
+      {...markCurrent(selected)}
       {...(props.role ? pressOnSpace(onPress) : { onPress })}
       className={cn("px-4 active:bg-muted", selected && "bg-foreground/5", className)}
       {...props}

@@ -5,6 +5,7 @@ import { useAnimatedRef } from "react-native-reanimated"
 import { useShallow } from "zustand/react/shallow"
 import { AppHeader } from "@/components/shell/app-header"
 import { Icon } from "@/components/ui/icon"
+import { markCurrent } from "@/components/ui/mark-current"
 import { Screen } from "@/components/ui/screen"
 import { ScrollBody } from "@/components/ui/scroll-body"
 import { Section } from "@/components/ui/section"
@@ -73,7 +74,7 @@ function SectionRow({ id }: { id: string }) {
       <DragHandle />
       <Pressable
         role="button"
-        aria-current={open}
+        {...markCurrent(open)}
         onPress={() => editor.openSection(id)}
         className="flex-1 flex-row items-center gap-3 border-b border-border py-3 active:opacity-70"
       >
