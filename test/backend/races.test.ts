@@ -24,14 +24,17 @@ async function race(table, id, ...calls) {
   await holder.connect()
   await holder.query(`begin; select from ${table} where id = '${id}' for update`)
   const outcomes = []
-  for (const [{ api }, ...call] of calls) {
-    outcomes.push(outcome(api.attempt(...call)))
-    await vi.waitUntil(
-      async () => (await backend.database.query(WAITING)).length === outcomes.length,
-      20_000,
-    )
+  try {
+    for (const [{ api }, ...call] of calls) {
+      outcomes.push(outcome(api.attempt(...call)))
+      await vi.waitUntil(
+        async () => (await backend.database.query(WAITING)).length === outcomes.length,
+        20_000,
+      )
+    }
+  } finally {
+    await holder.end()
   }
-  await holder.end()
   return Promise.all(outcomes)
 }
 
