@@ -76,6 +76,7 @@ test("a branch's action items", async ({ org, launch }) => {
     await assignee.fill(t("followUps.timeline.comment"), "  Seal ordered <b>today</b> ")
     await assignee.tap(t("followUps.timeline.send"))
     await expect(assignee.field(t("followUps.timeline.comment"))).toHaveValue("")
+    await assignee.fill(t("followUps.timeline.comment"), "Fitted, and left unsent")
     await assignee.tap(t("followUps.moves.done"))
     await expect.poll(() => api.get(path)).toMatchObject({ status: "done" })
     await expect(assignee.button(t("followUps.moves.verified"))).toBeHidden()
@@ -105,6 +106,7 @@ test("a branch's action items", async ({ org, launch }) => {
       "Huda Salem",
       containing("Layla Hassan", t("followUps.statuses.in_progress")),
       "Seal ordered <b>today</b>",
+      "Fitted, and left unsent",
       containing("Layla Hassan", t("followUps.statuses.done")),
       containing("Huda Salem", t("followUps.statuses.reopened")),
     ])

@@ -1,23 +1,17 @@
-import { newCommentSchema } from "@jawla/domain"
 import { useFormState } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { Button } from "@/components/ui/button"
 import { Notice } from "@/components/ui/notice"
 import { TextField } from "@/components/ui/text-field"
-import { useDraftForm } from "@/hooks/use-draft-form"
-
-const schema = newCommentSchema.pick({ body: true })
+import type { CommentForm } from "@/hooks/use-comment-form"
 
 interface CommentBoxProps {
-  parentId: string
-  onSend: (body: string) => Promise<void>
+  form: CommentForm
 }
 
-/** A half-written comment is still here when the user comes back to its item or request. */
-export function CommentBox({ parentId, onSend }: CommentBoxProps) {
+export function CommentBox({ form }: CommentBoxProps) {
   const { t } = useTranslation()
-  const form = useDraftForm({ name: `comment-${parentId}`, schema, defaultValues: { body: "" } })
   const { errors, isDirty, isSubmitting } = useFormState({ control: form.control })
   const failure = errors.root?.message
   return (
@@ -35,7 +29,7 @@ export function CommentBox({ parentId, onSend }: CommentBoxProps) {
         label={t("followUps.timeline.send")}
         disabled={!isDirty}
         busy={isSubmitting}
-        onPress={() => form.submit(({ body }) => onSend(body).then(form.discard))}
+        onPress={form.send}
         className="self-end"
       />
     </View>

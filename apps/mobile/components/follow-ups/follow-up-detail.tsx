@@ -8,7 +8,6 @@ import type { ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { FollowUpBody } from "@/components/follow-ups/follow-up-body"
 import type { FollowUpView } from "@/components/follow-ups/follow-up-marks"
-import { StatusMoves } from "@/components/follow-ups/status-moves"
 import { AppHeader } from "@/components/shell/app-header"
 import { IconButton } from "@/components/ui/icon-button"
 import { QueryState } from "@/components/ui/query-state"
@@ -53,18 +52,17 @@ export function FollowUpDetail<State extends Pick<FollowUpView, "status">>({
     const assign = (assignee: PersonLabel) =>
       actions.edit(record.id, { assignee_id: assignee.id }, { assignee })
     return (
-      <>
-        <FollowUpBody
-          type={type}
-          record={record}
-          can={can}
-          onRefresh={query.refresh}
-          onAssign={can.edit ? assign : undefined}
-        >
-          {children}
-        </FollowUpBody>
-        <StatusMoves moveTo={can.moveTo} onMove={(status) => actions.move(record.id, status)} />
-      </>
+      <FollowUpBody
+        key={record.id}
+        type={type}
+        record={record}
+        can={can}
+        onRefresh={query.refresh}
+        onAssign={can.edit ? assign : undefined}
+        onMove={(status) => actions.move(record.id, status)}
+      >
+        {children}
+      </FollowUpBody>
     )
   }
 
