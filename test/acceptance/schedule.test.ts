@@ -56,6 +56,20 @@ test("operations manage a visit", async ({ org, launch }) => {
     await expect(app.button(t("common.save"))).toBeHidden()
     await expect(app.text("Seen by the area manager")).toBeVisible()
   })
+
+  await test.step("the next one is in view once scheduled, from whichever tab", async () => {
+    await app.tap(t("common.back"))
+    await app.find("tab", t("visits.tabs.completed")).click()
+    await app.tap(t("visits.schedule.action"))
+    await app.pick(t("visits.fields.branch"), "Olaya")
+    await app.pick(t("visits.fields.template"), "Food safety")
+    await app.pick(t("visits.fields.inspector"), "Zaid")
+    await app.picker(t("visits.fields.plannedDate")).click()
+    await app.dialog.tap(t("common.tomorrow"))
+    await app.save(t("visits.schedule.submit"))
+
+    await expect(app.row("Olaya", "Tomorrow", t("visits.statuses.scheduled"))).toBeVisible()
+  })
 })
 
 test("a branch manager can neither plan nor start a visit", async ({ org, launch }) => {

@@ -53,7 +53,10 @@ export function VisitForm({ visit, branchId = "" }: VisitFormProps) {
   async function submit(values: NewVisit) {
     await save(values)
     toast(t(visit ? "visits.saved" : "visits.schedule.done"))
-    stack.goBack()
+    const fromList = stack.getState().routes.at(-2)?.name === "Visits"
+    if (visit || !fromList) return stack.goBack()
+    // The list drops any tab or filter that would hide the new visit.
+    stack.popTo("Visits", { tab: "upcoming", ...(branchId === values.branch_id && { branchId }) })
   }
 
   const editTitle = t(may.reassign ? "visits.edit" : "visits.editNotes")
