@@ -8,6 +8,8 @@ export interface RowOptions {
   selected?: boolean
   /** For a list within one branch or visit. */
   hideBranch?: boolean
+  /** For a list of one person's work. */
+  hideAssignee?: boolean
   onPress: () => void
 }
 
@@ -17,7 +19,7 @@ interface FollowUpRowProps extends RowOptions {
   kind?: string
 }
 
-export function FollowUpRow({ record, kind, hideBranch, ...row }: FollowUpRowProps) {
+export function FollowUpRow({ record, kind, hideBranch, hideAssignee, ...row }: FollowUpRowProps) {
   const { t } = useTranslation()
   const format = useFormat()
   const { due_date } = record
@@ -31,7 +33,7 @@ export function FollowUpRow({ record, kind, hideBranch, ...row }: FollowUpRowPro
           ? t("followUps.dueToday")
           : due_date && t("followUps.due", { date: format.date(due_date) }),
         !hideBranch && format.localized(record.branch, "name"),
-        record.assignee?.display_name ?? t("followUps.unassigned"),
+        !hideAssignee && (record.assignee?.display_name ?? t("followUps.unassigned")),
       )}
       end={<StatusBadge status={record.status} />}
     >

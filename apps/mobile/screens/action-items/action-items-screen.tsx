@@ -62,6 +62,7 @@ export function ActionItemsScreen({ route, navigation }: ScreenProps<"ActionItem
         renderRow={(item) => (
           <ActionItemRow
             item={item}
+            hideAssignee={scope === "mine"}
             selected={item.id === selection.selectedId}
             onPress={() => selection.select(item.id)}
           />
