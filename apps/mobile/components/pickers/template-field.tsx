@@ -39,8 +39,8 @@ export function TemplateField<Values extends FieldValues, Output>({
         describe={(template) => ({
           title: format.localized(template, "name"),
           facts: format.facts(
-            t("templates.version", { version: template.version }),
             t("templates.criteria", { count: template.criterion_count }),
+            t("templates.version", { version: template.version }),
           ),
         })}
         empty={

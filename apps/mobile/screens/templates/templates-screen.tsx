@@ -58,8 +58,8 @@ export function TemplatesScreen({ route, navigation }: ScreenProps<"Templates">)
             <ListRow
               title={format.localized(template, "name") || t("templates.untitled")}
               facts={format.facts(
-                t("templates.version", { version: template.version }),
                 t("templates.criteria", { count: template.criterion_count }),
+                t("templates.version", { version: template.version }),
               )}
               end={<TemplateStatus status={template.status} />}
               selected={template.id === selection.selectedId}
