@@ -43,7 +43,9 @@ export function TrendChart({ label, points }: TrendChartProps) {
   const spacing = last === 0 ? width : (width - 2 * margin) / last
   const xOf = (index: number) => margin + index * spacing
   const hasDate = labelledEvery(points.length, spacing, DATE_WIDTH)
-  const showsScores = spacing >= SCORE_WIDTH
+  // Any closer, and the line would run through the scores.
+  const showsScores = spacing >= SCORE_WIDTH / 2
+  const hasScore = labelledEvery(points.length, spacing, SCORE_WIDTH)
   const heights = points.map(({ score }) => heightOf(score))
 
   return (
@@ -78,7 +80,7 @@ export function TrendChart({ label, points }: TrendChartProps) {
                   className="absolute inset-y-0"
                   style={{ left: xOf(index) - POINT_CENTRE, width: SCORE_WIDTH }}
                 >
-                  {showsScores && (
+                  {showsScores && hasScore(index) && (
                     <Label strong text={format.score(score)} y={scoreLabelHeight(heights, index)} />
                   )}
                   {hasDate(index) && (
