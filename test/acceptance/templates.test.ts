@@ -92,6 +92,26 @@ test("a draft is edited on a wide tablet, in Arabic", async ({ org, launch }) =>
   })
 })
 
+test("a template is still shown from its top after its first section moves down", async ({
+  org,
+  launch,
+}) => {
+  const section = Array.from({ length: 8 }, () => ({}))
+  await org.operations.api.post("/templates", templateBody([section, section, section]))
+  const app = await launch({ as: org.operations, size: "landscape" })
+  const { t } = app
+  await app.openArea("Templates")
+  await app.row("Food safety").click()
+  await app.tap(t("templates.editDraft"))
+  await app.tap(t("templates.editor.section.moveDown"))
+  await app.tap(t("templates.editor.publish"))
+  await app.dialog.tap(t("templates.editor.publish"))
+
+  await expect(app.button(t("templates.newVersion"))).toBeVisible()
+  await expect(app.find("heading", "Section 2")).toBeInViewport()
+  await expect(app.find("heading", "Food safety")).toBeInViewport()
+})
+
 test("a template gets a new version on a phone", async ({ org, launch }) => {
   const { api } = org.operations
   await org.addTemplate([[{}, {}]])

@@ -25,6 +25,8 @@ export function TemplateContents({ template, onRefresh }: TemplateContentsProps)
     <FlashList
       {...pull}
       tabIndex={0}
+      // Otherwise the list follows a section that was moved down, and its heading scrolls away.
+      maintainVisibleContentPosition={{ disabled: true }}
       data={template.sections.flatMap((section) => [section, ...section.criteria])}
       keyExtractor={(row) => row.id}
       getItemType={(row) => ("criteria" in row ? "section" : "criterion")}
