@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from "react"
 import { useWorkspace } from "@/context/session"
 import { answerOwner } from "@/services/sync/state/keys"
 import { ownerTopic } from "@/services/sync/state/signals"
@@ -43,9 +44,12 @@ export function useAnswerSheet(visitId: string): AnswerSheet {
   }
 }
 
+/** Looks once a frame, so a write that is over by then redraws nothing. */
 export function useSaveState() {
-  const { retry } = useWorkspace().store
-  return { state: useLive(["save_state"], ({ store }) => store.state()), retry }
+  const { store, signals } = useWorkspace()
+  const subscribe = (look: () => void) =>
+    signals.on("save_state", () => requestAnimationFrame(look))
+  return { state: useSyncExternalStore(subscribe, store.state), retry: store.retry }
 }
 
 /** Reads the whole visit on each change, so it suits the summary and the report, not the runner. */

@@ -1,7 +1,7 @@
 import type { AnswerValue } from "@jawla/domain"
 import * as RadioGroup from "@rn-primitives/radio-group"
 import { cva } from "class-variance-authority"
-import type { SyntheticEvent } from "react"
+import { createContext, type SyntheticEvent, use } from "react"
 import { pressOnSpace } from "@/components/ui/press-on-space"
 import { Text } from "@/components/ui/text"
 
@@ -15,30 +15,35 @@ const boxClasses = cva(
   },
 )
 
-// As on a phone, a tap moves no focus. In a browser that would redraw the whole group a second time.
+// As on a phone, a tap moves no focus. In a browser that would redraw every box of the group.
 const LEAVES_FOCUS = { onMouseDown: (event: SyntheticEvent) => event.preventDefault() }
+
+export const ChosenOptionContext = createContext("")
 
 interface AnswerBoxProps {
   option: string
   label: string
-  fill: AnswerValue | "none"
+  /** Its colour once it is chosen. */
+  fill: AnswerValue
   /** Without it, the box takes an equal share of what is left of its line. */
   width?: number
-  onPress: (option: string) => void
+  onPress: () => void
 }
 
 export function AnswerBox({ option, label, fill, width, onPress }: AnswerBoxProps) {
+  const chosen = use(ChosenOptionContext) === option
   return (
     <RadioGroup.Item
       value={option}
-      {...pressOnSpace(() => onPress(option))}
+      aria-checked={chosen}
+      {...pressOnSpace(onPress)}
       {...LEAVES_FOCUS}
-      className={boxClasses({ fill, stretches: width === undefined })}
+      className={boxClasses({ fill: chosen ? fill : "none", stretches: width === undefined })}
       style={{ width }}
     >
       <Text
         variant={width === undefined ? "strong" : "heading"}
-        tone={fill === "none" ? "default" : "inverse"}
+        tone={chosen ? "inverse" : "default"}
         className="text-center"
       >
         {label}

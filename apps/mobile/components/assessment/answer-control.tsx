@@ -1,16 +1,12 @@
-import { ANSWER_VALUES, type Criterion, type Verdict } from "@jawla/domain"
+import { ANSWER_VALUES, type Criterion, isFailure, type Verdict } from "@jawla/domain"
 import * as RadioGroup from "@rn-primitives/radio-group"
 import { useTranslation } from "react-i18next"
-import { AnswerBox } from "@/components/assessment/answer-box"
+import { AnswerBox, ChosenOptionContext } from "@/components/assessment/answer-box"
 import { useFormat } from "@/context/format"
+import { useAfterPaint } from "@/hooks/use-after-paint"
 
 const TARGET_SIZE = 56
 const RATING_GAP = 4
-
-function verdictFor(option: string): Verdict {
-  const value = ANSWER_VALUES.find((each) => each === option)
-  return value ? { value, rating: null } : { value: null, rating: Number(option) }
-}
 
 /** The scale stays on one line if it can; otherwise it breaks into even lines that end with N/A. */
 function ratingWidth(steps: number, room: number): number {
@@ -21,58 +17,70 @@ function ratingWidth(steps: number, room: number): number {
   return Math.floor(((room + RATING_GAP) / columns - RATING_GAP) * 10) / 10
 }
 
-// Each box reports its own press instead, since a group says nothing of one on its chosen option.
+// Each box reports its own press instead, since pressing the chosen one again clears it.
 function ignore() {}
 
-interface AnswerControlProps extends Verdict {
+interface BoxesProps {
   criterion: Criterion
-  failed: boolean
+  threshold: number
   /** The width that the boxes share. */
   room: number
-  /** Given the option that was pressed, as a verdict. */
   onPress: (verdict: Verdict) => void
 }
 
 export function AnswerControl({
-  criterion,
   value,
   rating,
-  failed,
+  criterion,
+  threshold,
   room,
   onPress,
-}: AnswerControlProps) {
+}: BoxesProps & Verdict) {
+  const format = useFormat()
+  const chosen = value ?? rating?.toString() ?? ""
+  // The group redraws all of its boxes when its value changes, so the tapped box is told first.
+  const groupValue = useAfterPaint(chosen)
+  return (
+    <ChosenOptionContext value={chosen}>
+      <RadioGroup.Root
+        aria-label={format.localized(criterion, "text")}
+        value={groupValue}
+        onValueChange={ignore}
+        className={criterion.max_rating ? "flex-row flex-wrap gap-1" : "flex-row gap-2"}
+      >
+        <Boxes criterion={criterion} threshold={threshold} room={room} onPress={onPress} />
+      </RadioGroup.Root>
+    </ChosenOptionContext>
+  )
+}
+
+function Boxes({ criterion, threshold, room, onPress }: BoxesProps) {
   const { t } = useTranslation()
   const format = useFormat()
-  const steps = criterion.max_rating === null ? 0 : criterion.max_rating + 1
-  const words = steps > 0 ? (["na"] as const) : ANSWER_VALUES
-  const press = (option: string) => onPress(verdictFor(option))
-
+  const steps = criterion.max_rating ? criterion.max_rating + 1 : 0
+  const ratings = Array.from({ length: steps }, (_, rating) => ({ value: null, rating }))
+  const values = steps > 0 ? (["na"] as const) : ANSWER_VALUES
   return (
-    <RadioGroup.Root
-      aria-label={format.localized(criterion, "text")}
-      value={value ?? rating?.toString() ?? ""}
-      onValueChange={ignore}
-      className={steps > 0 ? "flex-row flex-wrap gap-1" : "flex-row gap-2"}
-    >
-      {Array.from({ length: steps }, (_, step) => (
+    <>
+      {ratings.map((verdict) => (
         <AnswerBox
-          key={step}
-          option={String(step)}
-          label={format.number(step)}
-          fill={step === rating ? (failed ? "fail" : "pass") : "none"}
+          key={verdict.rating}
+          option={String(verdict.rating)}
+          label={format.number(verdict.rating)}
+          fill={isFailure(criterion, verdict, threshold) ? "fail" : "pass"}
           width={ratingWidth(steps, room)}
-          onPress={press}
+          onPress={() => onPress(verdict)}
         />
       ))}
-      {words.map((word) => (
+      {values.map((value) => (
         <AnswerBox
-          key={word}
-          option={word}
-          label={t(`assessment.answers.${word}`)}
-          fill={word === value ? word : "none"}
-          onPress={press}
+          key={value}
+          option={value}
+          label={t(`assessment.answers.${value}`)}
+          fill={value}
+          onPress={() => onPress({ value, rating: null })}
         />
       ))}
-    </RadioGroup.Root>
+    </>
   )
 }

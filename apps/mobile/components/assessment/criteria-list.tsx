@@ -1,7 +1,7 @@
 import type { Criterion } from "@jawla/domain"
 import { FlashList } from "@shopify/flash-list"
 import { useTranslation } from "react-i18next"
-import { type ScrollViewProps, View } from "react-native"
+import { Dimensions, type ScrollViewProps, View } from "react-native"
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { CriterionRow } from "@/components/assessment/criterion-row"
 import { PauseWhenCovered } from "@/components/assessment/pause-when-covered"
@@ -9,15 +9,27 @@ import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
 import { Switch } from "@/components/ui/switch"
 import { Text } from "@/components/ui/text"
+import { useAfterPaint } from "@/hooks/use-after-paint"
 import { useListPlace } from "@/hooks/use-list-place"
 import { usePlace, useRun } from "@/hooks/use-run"
 import type { CriterionHistory } from "@/services/assessment/history"
 
 // Keeps the line being typed, and the tools beneath it, above the keyboard.
 const ROOM_ABOVE_KEYBOARD = 72
+const SHORTEST_ROW = 176
 
 function KeyboardScroller(props: ScrollViewProps) {
   return <KeyboardAwareScrollView {...props} bottomOffset={ROOM_ABOVE_KEYBOARD} />
+}
+
+/** A section that opens at its top draws what is in view, and the rest a moment later. */
+function useFirstScreenfulFirst() {
+  const section = usePlace((place) => place.section)
+  const opening = useAfterPaint(section) !== section
+  const all = usePlace((place) => place.criteria)
+  const whole = usePlace(({ criteria, chosenId }) => !opening || chosenId !== criteria[0]?.id)
+  const screenful = Math.floor(Dimensions.get("window").height / SHORTEST_ROW)
+  return { criteria: whole ? all : all.slice(0, screenful), whole }
 }
 
 interface CriteriaListProps {
@@ -28,7 +40,7 @@ interface CriteriaListProps {
 
 /** The open section. Only the criteria near the screen are drawn, however many it has. */
 export function CriteriaList({ historyOf, width, besidePane }: CriteriaListProps) {
-  const criteria = usePlace((place) => place.criteria)
+  const { criteria, whole } = useFirstScreenfulFirst()
   const placeKeeping = useListPlace(width)
   return (
     <PauseWhenCovered>
@@ -51,7 +63,7 @@ export function CriteriaList({ historyOf, width, besidePane }: CriteriaListProps
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={ListHead}
         ListEmptyComponent={SectionDone}
-        ListFooterComponent={criteria.length > 0 ? ClearHint : null}
+        ListFooterComponent={whole && criteria.length > 0 ? ClearHint : null}
       />
     </PauseWhenCovered>
   )

@@ -88,7 +88,7 @@ export function CriterionRow({
         criterion={criterion}
         value={value}
         rating={rating}
-        failed={failed}
+        threshold={template.pass_threshold}
         room={width - PAGE_SIDES}
         onPress={answer}
       />

@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { scoreTone } from "@/components/report/score"
@@ -68,8 +67,7 @@ export function RunStatus({ stacked }: RunStatusProps) {
 
 function SaveMark() {
   const { t } = useTranslation()
-  // Deferred, so that a write that takes no time neither flickers nor slows the tap behind it.
-  const state = useDeferredValue(useSaveState().state)
+  const { state } = useSaveState()
   const { icon, tone } = SAVE_LOOKS[state]
   return (
     <View className="flex-row items-center gap-1">
