@@ -46,11 +46,11 @@ export function ToastHost() {
       className="pointer-events-none absolute inset-x-4"
       style={{ bottom: bottom + FLOATING_BUTTON_ROOM + 8 }}
     >
-      <KeyboardStickyView>
+      <KeyboardStickyView style={{ flexDirection: "row", justifyContent: "center" }}>
         <View
           role={shown.kind === "error" ? "alert" : "status"}
           className={cn(
-            "max-w-form flex-row items-center self-center gap-2.5 rounded-sheet px-5 py-3",
+            "max-w-form shrink flex-row items-center gap-2.5 rounded-sheet px-5 py-3",
             fill,
           )}
         >
