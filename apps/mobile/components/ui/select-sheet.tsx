@@ -36,12 +36,13 @@ export function SelectSheet<Item extends { id: string }>({
 
   function renderRow(item: Item) {
     const checked = selectedIds.includes(item.id)
+    const box = checked ? <Icon name="check-square" /> : <Icon name="square" tone="muted" />
     return (
       <ListRow
         {...describe(item)}
         role={multiple ? "checkbox" : "radio"}
         aria-checked={checked}
-        end={checked && <Icon name="check" />}
+        end={multiple ? box : checked && <Icon name="check" />}
         onPress={() => {
           onSelect(item)
           if (!multiple) sheet.onClose()
