@@ -1,28 +1,20 @@
-import { mkdtemp, readdir, readFile, rm } from "node:fs/promises"
-import { tmpdir } from "node:os"
 import { join } from "node:path"
 import { afterAll, beforeAll, describe, expect, test } from "vitest"
-import { runTool } from "./expo"
+import { exportBundles, PLATFORMS, runTool } from "./expo"
 
-let output
+let release
 
 beforeAll(async () => {
-  output = await mkdtemp(join(tmpdir(), "jawla-bundles-"))
-  const flags = "--platform android --platform ios --no-bytecode --source-maps".split(" ")
-  await runTool("expo", ["export", ...flags, "--output-dir", output], {
-    env: { JAWLA_API_URL: "https://jawla.example.com" },
-  })
+  release = await exportBundles()
 }, 600_000)
 
-afterAll(() => rm(output, { recursive: true }))
+afterAll(() => release.remove())
 
 async function bundledFiles(platform) {
-  const folder = join(output, "_expo/static/js", platform)
-  const map = (await readdir(folder)).find((name) => name.endsWith(".map"))
-  return JSON.parse(await readFile(join(folder, map), "utf8")).sources
+  return JSON.parse(await release.read(`${release.files[platform].bundle}.map`)).sources
 }
 
-describe.each(["android", "ios"])("the %s bundle", (platform) => {
+describe.each(PLATFORMS)("the %s bundle", (platform) => {
   test("holds the real device services", async () => {
     expect(await bundledFiles(platform)).toEqual(
       expect.arrayContaining(
@@ -45,6 +37,6 @@ describe.each(["android", "ios"])("the %s bundle", (platform) => {
 test("a release build demands an HTTPS address", async () => {
   const env = { NODE_ENV: "production", JAWLA_API_URL: "http://jawla.example.com" }
   await expect(
-    runTool("expo", ["export", "--output-dir", join(output, "refused")], { env }),
+    runTool("expo", ["export", "--output-dir", join(release.output, "refused")], { env }),
   ).rejects.toThrow("JAWLA_API_URL")
 })
