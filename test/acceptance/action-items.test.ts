@@ -44,6 +44,35 @@ test("an item raised offline from a criterion is prefilled, and the runner keeps
     ])
 })
 
+test("operations are offered the manager of whichever branch they pick", async ({
+  org,
+  launch,
+}) => {
+  const addBranch = async (name_en: string, display_name: string) => {
+    const manager = await org.addMember("branch_manager", { display_name })
+    await org.addBranch({ name_en, manager_id: manager.id })
+    return manager
+  }
+  await addBranch("Hittin", "Fahad")
+  await addBranch("Rawdah", "Maria")
+  const leaver = await addBranch("Malaz", "Tariq")
+  await org.operations.api.patch(`/users/${leaver.id}`, { active: false })
+  const app = await launch({ as: org.operations })
+  const [branch, assignee] = [app.t("followUps.fields.branch"), app.t("followUps.fields.assignee")]
+  await app.openLink("/action-item-form")
+
+  await app.pick(branch, "Hittin")
+  await expect(app.picker(assignee)).toContainText("Fahad")
+  await app.pick(branch, "Malaz")
+  await app.pick(branch, "Rawdah")
+  await expect(app.picker(assignee)).toContainText("Maria")
+  await app.pick(branch, "Malaz")
+  await expect(app.picker(assignee)).toContainText(app.t("common.choose"))
+  await app.pick(assignee, "Maria")
+  await app.pick(branch, "Hittin")
+  await expect(app.picker(assignee)).toContainText("Maria")
+})
+
 test("a branch's action items", async ({ org, launch }) => {
   const { manager, inspector, branch } = await planVisit(org)
   const { api } = org.operations

@@ -1,6 +1,7 @@
-import { type BranchLabel, canAdminister } from "@jawla/domain"
+import { type BranchLabel, canAdminister, personSchema } from "@jawla/domain"
 import { useProfile } from "@/context/session"
-import { useLive } from "@/hooks/use-live"
+import { useApiQuery } from "@/hooks/use-api"
+import { useKnownPerson } from "@/hooks/use-directory"
 
 /** The branch that the form was opened for, or else the user's only one. Empty if there is neither. */
 export function useSuggestedBranchId(openedFor: string | undefined): string {
@@ -9,8 +10,16 @@ export function useSuggestedBranchId(openedFor: string | undefined): string {
   return openedFor ?? (others.length === 0 ? own : "")
 }
 
-/** Gives a branch's manager, unless that account is deactivated. */
-export function useSuggestedAssignee() {
-  const people = useLive(["fetched_ahead"], ({ directory }) => directory.people())
-  return (branch: BranchLabel | undefined) => people.find(({ id }) => id === branch?.manager_id)?.id
+/** The branch's manager. Empty if there is none, or that account is deactivated. */
+export function useSuggestedAssigneeId(branch: BranchLabel | undefined): string {
+  const id = branch?.manager_id
+  // Only the people at the user's own workplaces are fetched ahead.
+  const known = useKnownPerson(id)
+  const fetched = useApiQuery(
+    ["users", "person", id],
+    (api) => api.get(`/users/${id}`, personSchema),
+    { enabled: Boolean(id) && !known },
+  )
+  const manager = known ?? fetched.data
+  return manager?.active ? manager.id : ""
 }

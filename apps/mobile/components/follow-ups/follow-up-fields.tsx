@@ -36,29 +36,17 @@ export interface FollowUpFieldsProps {
   type: FollowUpType
   /** From the record being edited, or the visit that an item is raised from. It settles the branch. */
   known?: Partial<FollowUpLabels>
-  onPickBranch?: (branch: BranchLabel) => void
   afterTitle?: ReactNode
   photos: ReactNode
 }
 
-export function FollowUpFields({
-  type,
-  known,
-  onPickBranch,
-  afterTitle,
-  photos,
-}: FollowUpFieldsProps) {
+export function FollowUpFields({ type, known, afterTitle, photos }: FollowUpFieldsProps) {
   const { t } = useTranslation()
   const { control } = useFormContext<FollowUpValues>()
   return (
     <>
       {!known?.branch && (
-        <BranchField
-          control={control}
-          name="branch_id"
-          label={t("followUps.fields.branch")}
-          onPick={onPickBranch}
-        />
+        <BranchField control={control} name="branch_id" label={t("followUps.fields.branch")} />
       )}
       <TextField control={control} name="title" kind="title" label={t("followUps.fields.title")} />
       {afterTitle}

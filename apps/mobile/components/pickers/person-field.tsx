@@ -1,4 +1,4 @@
-import type { Person, PersonLabel } from "@jawla/domain"
+import type { PersonLabel } from "@jawla/domain"
 import { useState } from "react"
 import { type FieldValues, useController } from "react-hook-form"
 import { type PeopleScope, PersonSheet } from "@/components/pickers/person-sheet"
@@ -11,7 +11,6 @@ interface PersonFieldProps<Values extends FieldValues, Output>
   /** A label already at hand, which names the value offline. */
   known?: PersonLabel | null
   placeholder?: string
-  onPick?: (person: Person) => void
 }
 
 export function PersonField<Values extends FieldValues, Output>({
@@ -20,7 +19,6 @@ export function PersonField<Values extends FieldValues, Output>({
   role,
   branchId,
   known,
-  onPick,
   ...labels
 }: PersonFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name })
@@ -41,10 +39,7 @@ export function PersonField<Values extends FieldValues, Output>({
         role={role}
         branchId={branchId}
         selectedId={field.value}
-        onSelect={(picked) => {
-          field.onChange(picked.id)
-          onPick?.(picked)
-        }}
+        onSelect={(picked) => field.onChange(picked.id)}
         onClose={() => setOpen(false)}
       />
     </>

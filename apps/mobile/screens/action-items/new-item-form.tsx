@@ -1,12 +1,11 @@
 import {
-  type BranchLabel,
   cutAtWord,
   LIMITS,
   type NewActionItem,
   newActionItemSchema,
   suggestedDueDate,
 } from "@jawla/domain"
-import { useEffect, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { useWatch } from "react-hook-form"
 import { useTranslation } from "react-i18next"
 import { FindingCard, type FindingView } from "@/components/follow-ups/finding-card"
@@ -16,7 +15,7 @@ import { useFormat } from "@/context/format"
 import { useServices } from "@/context/services"
 import { useActionItemActions } from "@/hooks/use-action-items"
 import { useDraftForm } from "@/hooks/use-draft-form"
-import { useSuggestedAssignee, useSuggestedBranchId } from "@/hooks/use-follow-up-suggestions"
+import { useSuggestedAssigneeId, useSuggestedBranchId } from "@/hooks/use-follow-up-suggestions"
 import { useBranchLabel } from "@/hooks/use-labels"
 import type { VisitView } from "@/services/sync/views/types"
 
@@ -34,9 +33,8 @@ export function NewItemForm({ branchId, visit, finding, fromLateWork }: NewItemF
   const { today, localized } = useFormat()
   const { create } = useActionItemActions()
   const [id] = useState(useServices().newId)
-  const managerOf = useSuggestedAssignee()
   const firstBranchId = useSuggestedBranchId(visit?.branch_id ?? branchId)
-  const firstBranch = useBranchLabel(firstBranchId, visit?.branch)
+  const firstManagerId = useSuggestedAssigneeId(useBranchLabel(firstBranchId, visit?.branch))
 
   const form = useDraftForm({
     name: ["action-item-new", visit?.id ?? branchId, finding?.criterion.id]
@@ -50,21 +48,23 @@ export function NewItemForm({ branchId, visit, finding, fromLateWork }: NewItemF
       criterion_id: finding?.criterion.id ?? null,
       title: finding ? cutAtWord(localized(finding.criterion, "text"), LIMITS.titleLength) : "",
       description: (fromLateWork && finding?.observation) || "",
-      assignee_id: managerOf(firstBranch) ?? "",
+      assignee_id: firstManagerId,
       priority: "medium",
       due_date: suggestedDueDate("medium", today),
     },
   })
   const { control, getValues, setValue, subscribe } = form
   const branch = useBranchLabel(useWatch({ control, name: "branch_id" }), visit?.branch)
+  const managerId = useSuggestedAssigneeId(branch)
+  const suggestedId = useRef(managerId)
 
   // A suggestion follows what it was made from, until the user chooses something else.
-  function suggestAssignee(picked: BranchLabel) {
-    const assigneeId = getValues("assignee_id")
-    if (assigneeId && assigneeId !== managerOf(branch)) return
-    const managerId = managerOf(picked)
-    setValue("assignee_id", managerId ?? "", { shouldValidate: managerId !== undefined })
-  }
+  useEffect(() => {
+    if (managerId === suggestedId.current) return
+    const follows = ["", suggestedId.current].includes(getValues("assignee_id"))
+    suggestedId.current = managerId
+    if (follows) setValue("assignee_id", managerId, { shouldValidate: managerId !== "" })
+  }, [getValues, managerId, setValue])
 
   useEffect(() => {
     let { priority } = getValues()
@@ -91,7 +91,6 @@ export function NewItemForm({ branchId, visit, finding, fromLateWork }: NewItemF
       known={visit}
       withPhotos={!fromLateWork}
       savedMessage={t("actionItems.raised")}
-      onPickBranch={suggestAssignee}
       onSave={save}
     >
       {finding && <FindingCard finding={finding} />}
