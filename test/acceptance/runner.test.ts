@@ -129,12 +129,12 @@ test("on a tablet: a hardware keyboard, and a place that is kept", async ({ org,
     await expectInPlace()
   })
 
-  await test.step("another screen, a restart and Continue all come back to it", async () => {
+  await test.step("a restart, another screen and Continue all come back to it", async () => {
+    await app.restart()
+    await expectInPlace()
     await app.within(cardOf(app, reached)).tap(t("assessment.raiseItem"))
     await expect(liveScore(app)).toBeHidden()
     await app.tap(t("common.back"))
-    await expectInPlace()
-    await app.restart()
     await expectInPlace()
     await app.tap(t("common.previous"))
     await app.tap(t("common.back"))

@@ -1,14 +1,20 @@
+import { answer, observe } from "../flows/inspection"
 import { walk } from "./frame/walk"
 
 walk("assessment", "inspector", async ({ app, t, sample, stop }) => {
   const [storage] = sample.templates.published.sections
-  const chiller = app.within(app.find("group", app.format.localized(storage.criteria[0], "text")))
+  const [chiller, freezer] = storage.criteria
   const openIndex = async () => app.size === "phone" && app.tap(t("assessment.index.open"))
 
   await app.openLink(`/visits/${sample.visits.today.id}`)
   await app.tap(t("visits.start"))
-  await chiller.find("radio", t("assessment.answers.pass")).click()
+  await answer(app, chiller, "pass")
   await stop("earlier-findings")
+  await answer(app, freezer, "fail")
+  await observe(app, freezer, "حرارة الفريزر -18°C في فرع B-01 (FIFO)")
+  await app.tap(t("common.done"))
+  await app.text(t("assessment.needsFixing")).scrollIntoViewIfNeeded()
+  await stop("failure")
 
   await app.openLink(`/visits/${sample.visits.inProgress.id}/run`)
   await stop("resumed")

@@ -29,12 +29,12 @@ export function CriterionTools({
   const { visitId, walk } = useRun()
 
   function photograph() {
-    walk.choose(criterionId)
+    walk.stepAway(criterionId)
     addPhoto({ owner: answerOwner(visitId, criterionId) })
   }
 
   function raiseItem() {
-    walk.choose(criterionId)
+    walk.stepAway(criterionId)
     stack.navigate("ActionItemForm", { visitId, criterionId })
   }
 
@@ -98,7 +98,7 @@ function ItemOffer({ onPress }: Pick<ToolProps, "onPress">) {
       role="button"
       aria-label={t("assessment.raiseItem")}
       onPress={onPress}
-      className="mb-4 min-h-12 w-full flex-row flex-wrap items-center gap-x-1.5 rounded-control bg-danger/15 px-3 py-2 active:opacity-70"
+      className="mb-4 min-h-12 w-full flex-row flex-wrap content-center items-center gap-x-1.5 rounded-control bg-danger/15 px-3 py-2 active:opacity-70"
     >
       <Text variant="small" tone="danger" className="grow">
         {t("assessment.needsFixing")}

@@ -63,7 +63,7 @@ function Count({ label, value, alarming }: CountProps) {
       accessible
       role="group"
       aria-label={t("common.labelledValue", { label, value })}
-      className="min-w-16 grow items-center px-0.5"
+      className="min-w-16 grow items-center px-1.5"
     >
       <Text variant="title" tone={alarming && value > 0 ? "danger" : "default"}>
         {format.number(value)}

@@ -70,7 +70,7 @@ export const assessment: ArabicFor<typeof english> = {
     answer: "تنقصه الإجابة",
     photo: "تنقصه صورة",
     both: "تنقصه الإجابة والصورة",
-    next: "المعيار التالي",
+    next: "الناقص التالي",
   },
   evidence: {
     title: "الأدلة",

@@ -23,7 +23,7 @@ export const report: ArabicFor<typeof english> = {
   noFindings: "لم تُسجَّل أي مخالفة.",
   repeat: "مخالفة متكررة",
   plan: "الخطة التصحيحية",
-  planProgress: "أُنجز {{finished}} من {{total}}، وتم التحقق من {{verified}}",
+  planProgress: "أُنجز {{finished}} من {{total}}، وتم التحقق من {{verified}} منها",
   noItems: "لم يُضف أي إجراء تصحيحي.",
   answers: "جميع الإجابات",
   lateWork: {

@@ -7,8 +7,8 @@ export const report = {
   score: "Score",
   threshold: "Pass threshold {{threshold}}",
   noScore: "No answer counts towards a score.",
-  previous: "Previous visit: {{score}}, {{date}}",
-  ownPrevious: "Your previous visit: {{score}}, {{date}}",
+  previous: "Previous visit: {{score}} on {{date}}",
+  ownPrevious: "Your previous visit: {{score}} on {{date}}",
   counts: {
     failed: "Failed",
     notApplicable: "N/A",

@@ -86,6 +86,8 @@ export function createWalk(template: TemplateDetail, progress: ProgressTracker, 
     choose(chosenId: string) {
       if (chosenId !== place().chosenId) move({ chosenId, writing: false })
     },
+    /** To the camera or a form, from which the keyboard should not come back by itself. */
+    stepAway: (chosenId: string) => move({ chosenId, writing: false }),
     startWriting: (chosenId: string) => move({ chosenId, writing: true }),
     stopWriting: () => move({ writing: false }),
   }
