@@ -106,12 +106,17 @@ export function photos(test: ContractTest) {
       ["request", "/requests", requestBody(branch), ["in_progress", "resolved", "closed"]],
     ] as const
     for (const [owner_type, list, body, statuses] of cases) {
-      const form = photoForm({ owner_type, owner_id: body.id }, await drawPhoto())
+      const owner = { owner_type, owner_id: body.id }
+      const [form, late] = [
+        photoForm(owner, await drawPhoto()),
+        photoForm(owner, await drawPhoto()),
+      ]
       await api.post(list, body)
       const photo = await api.post("/photos", form)
       for (const status of statuses) await api.patch(`${list}/${body.id}`, { status })
 
-      expect(await outcome(api.attempt("POST", "/photos", form))).toBe("409 record_closed")
+      expect(await api.post("/photos", form)).toEqual(photo)
+      expect(await outcome(api.attempt("POST", "/photos", late))).toBe("409 record_closed")
       expect(await outcome(api.attempt("DELETE", `/photos/${photo.id}`))).toBe("409 record_closed")
       expect((await api.get(`${list}/${body.id}`)).photos).toEqual([photo])
     }

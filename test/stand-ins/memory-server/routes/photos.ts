@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto"
+import { hash } from "node:crypto"
 import {
   actionItemWorkflow,
   assertCanChangePhotos,
@@ -8,6 +8,7 @@ import {
   LIMITS,
   notAfter,
   type Photo,
+  photoId,
   photoQuerySchema,
   photoUploadSchema,
   Problem,
@@ -55,13 +56,14 @@ function assertOwnerIsOpen(context: Context, { owner_type, owner_id }: Owner) {
 export const photoRoutes: Routes = {
   async "POST /photos"(context) {
     const { store, user, now } = context
-    const { id = randomUUID(), file, ...upload } = parse(uploadSchema, context.body)
+    const { file, ...upload } = parse(uploadSchema, context.body)
     if (file.size > LIMITS.photoBytes) throw new Problem("too_large")
     const bytes = Buffer.from(await file.arrayBuffer())
     if (bytes.toString("hex", 0, 3) !== "ffd8ff") throw new Problem("not_jpeg")
     // Nothing is awaited after this, so uploads that race are decided one at a time.
     const saved = await context.photos.save(bytes)
 
+    const id = upload.id ?? photoId(user.id, upload, hash("sha256", bytes))
     const taken_at = notAfter(upload.taken_at, now)
     const photo = { ...upload, ...saved, id, taken_at, org_id: user.org_id, created_by: user.id }
     assertSeesOwner(context, upload)
