@@ -28,6 +28,6 @@ export function labelledEvery(count: number, spacing: number, labelWidth: number
 export function scoreLabelHeight(heights: readonly number[], index: number): number {
   const height = heights[index] ?? 0
   const around = ((heights[index - 1] ?? height) + (heights[index + 1] ?? height)) / 2
-  const beneath = around - height > LABEL_OFFSET && height > 1.5 * LABEL_OFFSET
+  const beneath = around - height > LABEL_OFFSET / 2 && height > 1.5 * LABEL_OFFSET
   return height + (beneath ? -LABEL_OFFSET : LABEL_OFFSET)
 }
