@@ -77,3 +77,17 @@ test("a link with filters that make no sense opens its list without them", async
   await app.openLink("/visits?tab=nonsense&from=2027-02-30")
   await expect(app.text("No visits scheduled")).toBeVisible()
 })
+
+test("a long list is where it was left, after a row was opened", async ({ org, launch }) => {
+  for (let number = 10; number < 50; number++) await org.addBranch({ name_en: `Branch ${number}` })
+  const app = await launch({ as: org.operations })
+  await app.openArea("Branches")
+  await app.row("Branch 10").hover()
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 1000)
+    await expect(app.row("Branch 47")).toBeInViewport({ timeout: 200 })
+  }).toPass()
+  await app.row("Branch 47").click()
+  await app.tap("Back")
+  await expect(app.row("Branch 47")).toBeInViewport()
+})
