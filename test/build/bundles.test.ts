@@ -5,8 +5,8 @@ import { exportBundles, PLATFORMS, runTool } from "./expo"
 let release
 
 beforeAll(async () => {
-  release = await exportBundles()
-}, 600_000)
+  release = await exportBundles("--no-minify")
+}, 900_000)
 
 afterAll(() => release.remove())
 

@@ -20,11 +20,15 @@ export async function runTool(tool, args, { cwd = MOBILE, env = {} } = {}) {
 export const PLATFORMS = ["android", "ios"]
 
 /** Exports both release bundles to a new temporary folder. Hermes has no compiler for Linux on Arm. */
-export async function exportBundles() {
+export async function exportBundles(...flags) {
   const output = await mkdtemp(join(tmpdir(), "jawla-bundles-"))
-  await runTool("expo", ["export", "--no-bytecode", "--source-maps", "--output-dir", output], {
-    env: { JAWLA_API_URL: "https://jawla.example.com" },
-  })
+  await runTool(
+    "expo",
+    ["export", "--no-bytecode", "--source-maps", "--output-dir", output, ...flags],
+    {
+      env: { JAWLA_API_URL: "https://jawla.example.com" },
+    },
+  )
   const read = (path) => readFile(join(output, path))
   return {
     output,
