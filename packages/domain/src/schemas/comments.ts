@@ -29,7 +29,6 @@ export const newCommentSchema = z.object({
   ...parent,
   body: longText.min(1, fault("required")),
 })
-export type NewComment = z.infer<typeof newCommentSchema>
 
 export const commentQuerySchema = pageQuery.extend(parent)
 export type CommentQuery = z.infer<typeof commentQuerySchema>

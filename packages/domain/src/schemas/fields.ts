@@ -16,7 +16,7 @@ export const FIELD_FAULTS = [
   "one_language",
   "repeated",
 ] as const
-export type FieldFault = (typeof FIELD_FAULTS)[number]
+type FieldFault = (typeof FIELD_FAULTS)[number]
 
 export function fault(name: FieldFault, ...bounds: number[]): string {
   return [name, ...bounds].join(":")
