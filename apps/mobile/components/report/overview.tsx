@@ -29,11 +29,11 @@ export function Overview({ visit, template, results, details, onOpenSection }: O
       <ScoreCard visit={visit} score={results.score} />
       {/* In pairs, so that large text wraps them two by two. */}
       <View className="flex-row flex-wrap gap-y-2 border-y border-border py-3">
-        <View className="grow flex-row">
+        <View className="grow flex-row justify-around">
           <Count label={t("report.counts.failed")} value={results.failures.length} alarming />
           <Count label={t("report.counts.notApplicable")} value={results.notApplicable} />
         </View>
-        <View className="grow flex-row">
+        <View className="grow flex-row justify-around">
           <Count label={t("report.counts.photos")} value={results.photos} />
           <Count label={t("report.counts.items")} value={visit.action_items.length} />
         </View>
@@ -63,7 +63,7 @@ function Count({ label, value, alarming }: CountProps) {
       accessible
       role="group"
       aria-label={t("common.labelledValue", { label, value })}
-      className="min-w-16 grow items-center px-1.5"
+      className="min-w-16 items-center px-1.5"
     >
       <Text variant="title" tone={alarming && value > 0 ? "danger" : "default"}>
         {format.number(value)}
