@@ -40,6 +40,6 @@ export function addDays(day: Day, days: number): Day {
 }
 
 /** A device's time may be wrong, so the server stores none that lies in its own future. */
-export function notAfter(instant: Instant, now: Instant): Instant {
-  return instant > now ? now : instant
+export function notAfter(instant: Instant | undefined, now: Instant): Instant {
+  return instant && instant < now ? instant : now
 }

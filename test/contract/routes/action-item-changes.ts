@@ -29,6 +29,37 @@ export function actionItemChanges(test: ContractTest) {
     expect(await outcome(change(inspector, { priority: "low" }))).toBe("409 record_closed")
   })
 
+  test("a timeline keeps the device's times, unless they lie in the future", async (world) => {
+    const { inspector, manager, itemBody, scheduledVisit } = world
+    const [raised, started, asked] = ["08", "09", "10"].map(
+      (hour) => `2020-01-05T${hour}:00:00.000Z`,
+    )
+    const { branch } = await scheduledVisit()
+    const item = await inspector.api.post("/action-items", {
+      ...itemBody(branch),
+      created_at: raised,
+    })
+    const parent = { parent_type: "action_item", parent_id: item.id }
+    await manager.api.patch(`/action-items/${item.id}`, {
+      status: "in_progress",
+      changed_at: started,
+    })
+    await manager.api.post("/comments", {
+      ...parent,
+      id: randomUUID(),
+      body: "Which?",
+      created_at: asked,
+    })
+    await manager.api.patch(`/action-items/${item.id}`, {
+      status: "done",
+      changed_at: "2999-01-01T00:00:00Z",
+    })
+
+    const { items } = await inspector.api.get(`/comments?${new URLSearchParams(parent)}`)
+    const times = [item, ...items].map((entry) => entry.created_at)
+    expect(times).toEqual([raised, started, asked, expect.not.stringContaining("2999-")])
+  })
+
   test("a late repeat of a change cannot undo a newer one", async (world) => {
     const { inspector, manager } = world
     const change = await itemForManager(world)

@@ -17,10 +17,17 @@ test("an item raised offline reaches its assignee with its visit, criterion and 
   await runner.addPhotos(1, picture("seal"))
   const { visit_id, criterion_id } = runner.owner(1)
   const photos = [{ id: runner.photosAt(1)[0].id }]
-  const expected = { visit_id, criterion_id, finding: { observation: "Seal is torn", photos } }
+  const { created_at } = actionItemOf(phone.workspace, item.id)
+  const expected = {
+    visit_id,
+    criterion_id,
+    created_at,
+    finding: { observation: "Seal is torn", photos },
+  }
   expect(actionItemOf(phone.workspace, item.id)).toMatchObject(expected)
   expect(runner.shown().action_items).toMatchObject([{ criterion_id, sync_state: "pending" }])
 
+  await wait(MINUTE)
   await goOnline()
   expect(await manager.api.get(`/action-items/${item.id}`)).toMatchObject(expected)
   expect(runner.shown().action_items).toMatchObject([{ criterion_id, sync_state: "synced" }])

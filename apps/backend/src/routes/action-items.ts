@@ -7,6 +7,7 @@ import {
   dayIn,
   type NewActionItem,
   newActionItemSchema,
+  notAfter,
   pageOf,
   Problem,
 } from "@jawla/domain"
@@ -79,7 +80,7 @@ export const actionItemRoutes: ChecklistRoutes = async (app, { db, clock, checkl
         await requireBranch(db, caller, body.branch_id)
         await requireUser(db, caller, body.assignee_id)
         const criterion_key = await criterionKeyOf(caller, body)
-        await insertItem(db, caller, { ...body, criterion_key }, clock())
+        await insertItem(db, caller, { ...body, criterion_key }, notAfter(body.created_at, clock()))
       }
       return reply.code(201).send(madeBy(caller, await requireItem(db, caller, body.id)))
     },
@@ -102,7 +103,10 @@ export const actionItemRoutes: ChecklistRoutes = async (app, { db, clock, checkl
         const edits = await acceptChange(tx, caller, { ...KIND, parent_id: id, subject }, body, now)
         if (!edits) return subject
         if (edits.assignee_id) await requireUser(tx, caller, edits.assignee_id)
-        const closed_at = edits.status === actionItemWorkflow.closedStatus ? now : undefined
+        const closed_at =
+          edits.status === actionItemWorkflow.closedStatus
+            ? notAfter(body.changed_at, now)
+            : undefined
         await updateItem(tx, id, { ...edits, closed_at })
         return requireItem(tx, caller, id)
       }),

@@ -1,6 +1,7 @@
 import {
   commentQuerySchema,
   newCommentSchema,
+  notAfter,
   pageOf,
   Problem,
   timelineEntrySchema,
@@ -44,7 +45,11 @@ export const commentRoutes: Routes = async (app, { db, clock }) => {
         const earlier = await findEntry(tx, body, body.id)
         if (earlier?.author_id === caller.id) return earlier
         if (!mayComment) throw new Problem("forbidden")
-        return insertEntry(tx, { ...body, author_id: caller.id, created_at: clock() })
+        return insertEntry(tx, {
+          ...body,
+          author_id: caller.id,
+          created_at: notAfter(body.created_at, clock()),
+        })
       })
       return reply.code(201).send(comment)
     },

@@ -6,8 +6,10 @@ import {
   decideFollowUpChange,
   hasEdits,
   type Instant,
+  notAfter,
   Problem,
   requestWorkflow,
+  type StatusChange,
   type TimelineEntry,
   type Workflow,
 } from "@jawla/domain"
@@ -49,7 +51,7 @@ export async function lockFollowUp(
  */
 export async function acceptChange<
   Subject extends { status: Status },
-  Change extends { status?: Subject["status"]; from_status?: string; change_id?: string },
+  Change extends StatusChange<Subject["status"]>,
 >(
   tx: Queryable,
   caller: Caller,
@@ -70,7 +72,7 @@ export async function acceptChange<
       author_id: caller.id,
       from_status: subject.status,
       to_status: newStatus,
-      created_at: now,
+      created_at: notAfter(change.changed_at, now),
     })
   }
   const fields = { ...edits, status: newStatus ?? undefined }

@@ -1,5 +1,6 @@
 import {
   newRequestSchema,
+  notAfter,
   pageOf,
   requestChangeSchema,
   requestDetailSchema,
@@ -61,7 +62,7 @@ export const requestRoutes: Routes = async (app, { db, clock }) => {
       if (!(await findRequest(db, caller, body.id))) {
         await requireBranch(db, caller, body.branch_id)
         if (body.assignee_id) await requireUser(db, caller, body.assignee_id)
-        await insertRequest(db, caller, body, clock())
+        await insertRequest(db, caller, body, notAfter(body.created_at, clock()))
       }
       return reply.code(201).send(madeBy(caller, await requireRequest(db, caller, body.id)))
     },

@@ -86,7 +86,7 @@ export function decideVisitChange(
 ): Partial<VisitState> {
   if (status === "in_progress") {
     if (!canConductVisit(actor, visit) || hasEdits(planning)) throw new Problem("forbidden")
-    return decideStart(visit, notAfter(started_at ?? now, now))
+    return decideStart(visit, notAfter(started_at, now))
   }
   if (!canAdminister(actor)) throw new Problem("forbidden")
 

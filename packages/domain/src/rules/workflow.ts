@@ -1,3 +1,4 @@
+import type { Instant } from "../dates"
 import { Problem } from "../problems"
 import type { Actor } from "./actor"
 import { effectiveEdits, hasEdits } from "./changes"
@@ -16,6 +17,13 @@ export interface Workflow<Subject extends { status: string }> {
 interface Move<Subject extends { status: string }> {
   from: readonly Subject["status"][]
   by: (actor: Actor, subject: Subject) => boolean
+}
+
+export interface StatusChange<Status> {
+  status?: Status
+  from_status?: string
+  change_id?: string
+  changed_at?: Instant
 }
 
 export function followUpAbilities<Subject extends { status: string }>(
@@ -53,9 +61,15 @@ export function assertCanChangePhotos<Subject extends { status: string }>(
  */
 export function decideFollowUpChange<
   Subject extends { status: string },
-  Change extends { status?: Subject["status"]; from_status?: string; change_id?: string },
+  Change extends StatusChange<Subject["status"]>,
 >(workflow: Workflow<Subject>, actor: Actor, subject: NoInfer<Subject>, change: Change) {
-  const { status, from_status = subject.status, change_id: _changeId, ...fields } = change
+  const {
+    status,
+    from_status = subject.status,
+    change_id: _id,
+    changed_at: _at,
+    ...fields
+  } = change
   const edits = effectiveEdits(subject as object, fields)
   if (hasEdits(edits)) {
     if (!workflow.mayEdit(actor, subject)) throw new Problem("forbidden")

@@ -1,6 +1,6 @@
 import * as z from "zod"
 import { ACTION_ITEM_STATUSES } from "./action-items"
-import { fault, id, longText, oneOf } from "./fields"
+import { fault, id, instant, longText, oneOf } from "./fields"
 import { FOLLOW_UP_TYPES } from "./follow-ups"
 import { pageQuery } from "./lists"
 import { REQUEST_STATUSES } from "./requests"
@@ -28,6 +28,7 @@ export const newCommentSchema = z.object({
   id,
   ...parent,
   body: longText.min(1, fault("required")),
+  created_at: instant.optional(),
 })
 
 export const commentQuerySchema = pageQuery.extend(parent)

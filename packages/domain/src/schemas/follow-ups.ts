@@ -1,7 +1,7 @@
 // A follow-up is an action item or a request. This is what the two have in common.
 import * as z from "zod"
 import { branchLabelSchema } from "./branches"
-import { id, longText, oneOf, title } from "./fields"
+import { id, instant, longText, oneOf, title } from "./fields"
 import { personLabelSchema } from "./users"
 
 export const PRIORITIES = ["low", "medium", "high"] as const
@@ -30,9 +30,15 @@ export const newFollowUpSchema = z.object({
   id,
   branch_id: id,
   description: longText.default(""),
+  created_at: instant.optional(),
 })
 
 /** `change_id` becomes the timeline entry's id, which is how a late repeat is recognised. */
 export function statusChange<const Statuses extends readonly string[]>(statuses: Statuses) {
-  return { status: oneOf(statuses), from_status: oneOf(statuses), change_id: id }
+  return {
+    status: oneOf(statuses),
+    from_status: oneOf(statuses),
+    change_id: id,
+    changed_at: instant,
+  }
 }

@@ -8,6 +8,7 @@ import {
   isItemOverdue,
   type NewActionItem,
   newActionItemSchema,
+  notAfter,
   Problem,
 } from "@jawla/domain"
 import { type Context, isRepeat, parse, type Routes } from "../context"
@@ -65,7 +66,7 @@ export const actionItemRoutes: Routes = {
       criterion_key: criterionKeyOf(context, item),
       org_id: user.org_id,
       created_by: user.id,
-      created_at: now,
+      created_at: notAfter(item.created_at, now),
       status: "open",
       closed_at: null,
     })
@@ -80,7 +81,7 @@ export const actionItemRoutes: Routes = {
     const { edits, newStatus } = decideFollowUpChange(actionItemWorkflow, user, item, change)
     if (edits.assignee_id) users.find(context, edits.assignee_id)
     if (newStatus) {
-      const closed_at = newStatus === "verified" ? now : null
+      const closed_at = newStatus === "verified" ? notAfter(change.changed_at, now) : null
       store.actionItems.update(id, { status: newStatus, closed_at })
       addToTimeline(context, {
         id: change.change_id,
@@ -88,6 +89,7 @@ export const actionItemRoutes: Routes = {
         parent_id: id,
         from_status: item.status,
         to_status: newStatus,
+        created_at: change.changed_at,
       })
     }
     return itemDetail(store, store.actionItems.update(id, edits))

@@ -3,6 +3,7 @@ import {
   actionItemWorkflow,
   commentQuerySchema,
   newCommentSchema,
+  notAfter,
   Problem,
   requestWorkflow,
   type TimelineEntry,
@@ -24,7 +25,7 @@ export function addToTimeline(context: Context, entry: Parent & Partial<Row<Time
     ...entry,
     id: entry.id ?? randomUUID(),
     author_id: context.user.id,
-    created_at: context.now,
+    created_at: notAfter(entry.created_at, context.now),
   })
 }
 

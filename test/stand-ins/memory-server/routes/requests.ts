@@ -1,6 +1,7 @@
 import {
   decideFollowUpChange,
   newRequestSchema,
+  notAfter,
   requestChangeSchema,
   type RequestQuery,
   requestQuerySchema,
@@ -42,7 +43,7 @@ export const requestRoutes: Routes = {
       ...request,
       org_id: user.org_id,
       created_by: user.id,
-      created_at: now,
+      created_at: notAfter(request.created_at, now),
       status: "open",
     })
     return readRequest(context, request.id)
@@ -64,6 +65,7 @@ export const requestRoutes: Routes = {
         parent_id: id,
         from_status: request.status,
         to_status: newStatus,
+        created_at: change.changed_at,
       })
     }
     return requestDetail(store, store.requests.update(id, edits))

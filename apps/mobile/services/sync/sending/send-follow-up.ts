@@ -20,8 +20,8 @@ function request({ api }: SyncContext, entry: Change) {
   if (entry.kind === "edit") {
     return api.patch(`${path}/${entry.subject.id}`, detailSchema, entry.edits)
   }
-  const { id, parent_id, from_status, to_status } = entry.event
-  const move = { status: to_status, from_status, change_id: id }
+  const { id, parent_id, from_status, to_status, created_at } = entry.event
+  const move = { status: to_status, from_status, change_id: id, changed_at: created_at }
   return api.patch(`${path}/${parent_id}`, detailSchema, move)
 }
 
@@ -37,8 +37,8 @@ function updateActionPlan({ copies }: SyncContext, record: FollowUp) {
 export async function sendFollowUp(context: SyncContext, entry: Change | EntryOf<"comment">) {
   const { api, copies, queue, superseded } = context
   if (entry.kind === "comment") {
-    const { id, parent_type, parent_id, body } = entry.event
-    const comment = { id, parent_type, parent_id, body }
+    const { id, parent_type, parent_id, body, created_at } = entry.event
+    const comment = { id, parent_type, parent_id, body, created_at }
     copies.put({ kind: "event", event: await api.post("/comments", timelineEntrySchema, comment) })
   } else {
     const type = typeOf(entry)
@@ -46,9 +46,7 @@ export async function sendFollowUp(context: SyncContext, entry: Change | EntryOf
     superseded.push({ id: detail.id, until: copies.now(), record: copies.record(type, detail.id) })
     confirmFollowUp(context, type, detail)
     updateActionPlan(context, detail)
-    if (entry.kind === "move") {
-      copies.put({ kind: "event", event: { ...entry.event, created_at: context.clock.now() } })
-    }
+    if (entry.kind === "move") copies.put({ kind: "event", event: entry.event })
   }
   queue.remove(entry)
 }

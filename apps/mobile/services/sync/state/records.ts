@@ -9,6 +9,7 @@ import type {
   PersonLabel,
   Photo,
   RequestChange,
+  StatusChange,
   TimelineEntry,
   VisitDetail,
 } from "@jawla/domain"
@@ -39,7 +40,7 @@ export interface SubjectRecords {
 }
 export type FollowUp = SubjectRecords[FollowUpType]
 
-type StatusFields = "status" | "from_status" | "change_id"
+type StatusFields = keyof StatusChange<string>
 export interface FollowUpEdits {
   action_item: Omit<ActionItemChange, StatusFields>
   request: Omit<RequestChange, StatusFields>
