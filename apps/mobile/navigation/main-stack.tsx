@@ -7,6 +7,7 @@ import { requestScreens } from "@/navigation/areas/requests"
 import { templateScreens } from "@/navigation/areas/templates"
 import { userScreens } from "@/navigation/areas/users"
 import { visitScreens } from "@/navigation/areas/visits"
+import { coveredScreens } from "@/navigation/covered-screens"
 import { Stack } from "@/navigation/stack"
 import { HomeScreen } from "@/screens/home/home-screen"
 import { SettingsScreen } from "@/screens/settings/settings-screen"
@@ -14,7 +15,7 @@ import { SettingsScreen } from "@/screens/settings/settings-screen"
 export function MainStack() {
   const administers = canAdminister(useProfile())
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, freezeOnBlur: true }}>
+    <Stack.Navigator {...coveredScreens}>
       <Stack.Screen name="Home" component={HomeScreen} />
       {visitScreens}
       {assessmentScreens}

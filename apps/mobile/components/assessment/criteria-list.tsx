@@ -6,7 +6,6 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller"
 import { CriterionRow } from "@/components/assessment/criterion-row"
 import { Button } from "@/components/ui/button"
 import { EmptyState } from "@/components/ui/empty-state"
-import { PauseWhenCovered } from "@/components/ui/pause-when-covered"
 import { Switch } from "@/components/ui/switch"
 import { Text } from "@/components/ui/text"
 import { useAfterPaint } from "@/hooks/use-after-paint"
@@ -43,29 +42,22 @@ export function CriteriaList({ historyOf, width, besidePane }: CriteriaListProps
   const { criteria, whole } = useFirstScreenfulFirst()
   const placeKeeping = useListPlace(width)
   return (
-    <PauseWhenCovered>
-      <FlashList
-        {...placeKeeping}
-        data={criteria}
-        keyExtractor={({ id }) => id}
-        // A row is reused only in another section, so focus never passes to a different criterion.
-        getItemType={(_, index) => index}
-        maxItemsInRecyclePool={0}
-        renderItem={({ item }) => (
-          <CriterionRow
-            criterion={item}
-            width={width}
-            besidePane={besidePane}
-            {...historyOf(item)}
-          />
-        )}
-        renderScrollComponent={KeyboardScroller}
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={ListHead}
-        ListEmptyComponent={SectionDone}
-        ListFooterComponent={whole && criteria.length > 0 ? ClearHint : null}
-      />
-    </PauseWhenCovered>
+    <FlashList
+      {...placeKeeping}
+      data={criteria}
+      keyExtractor={({ id }) => id}
+      // A row is reused only in another section, so focus never passes to a different criterion.
+      getItemType={(_, index) => index}
+      maxItemsInRecyclePool={0}
+      renderItem={({ item }) => (
+        <CriterionRow criterion={item} width={width} besidePane={besidePane} {...historyOf(item)} />
+      )}
+      renderScrollComponent={KeyboardScroller}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={ListHead}
+      ListEmptyComponent={SectionDone}
+      ListFooterComponent={whole && criteria.length > 0 ? ClearHint : null}
+    />
   )
 }
 

@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { Overview } from "@/components/report/overview"
 import { ReportRow } from "@/components/report/report-row"
 import { type Row, rowsOf } from "@/components/report/report-rows"
-import { PauseWhenCovered } from "@/components/ui/pause-when-covered"
 import { useVisitAnswers } from "@/hooks/use-answers"
 import { useListJump } from "@/hooks/use-list-jump"
 import { useMeasuredWidth } from "@/hooks/use-measured-width"
@@ -59,19 +58,17 @@ export function VisitReport({ visit, template, details, onRefresh }: VisitReport
           <ScrollView contentContainerStyle={padding}>{overview}</ScrollView>
         </View>
       )}
-      <PauseWhenCovered>
-        <FlashList
-          {...listProps}
-          {...(onRefresh && pull)}
-          data={rows}
-          keyExtractor={({ type, id }) => `${type}:${id}`}
-          getItemType={({ type }) => type}
-          renderItem={({ item }) => <ReportRow row={item} visit={visit} />}
-          ListHeaderComponent={twoColumns ? null : overview}
-          contentContainerStyle={padding}
-          tabIndex={0}
-        />
-      </PauseWhenCovered>
+      <FlashList
+        {...listProps}
+        {...(onRefresh && pull)}
+        data={rows}
+        keyExtractor={({ type, id }) => `${type}:${id}`}
+        getItemType={({ type }) => type}
+        renderItem={({ item }) => <ReportRow row={item} visit={visit} />}
+        ListHeaderComponent={twoColumns ? null : overview}
+        contentContainerStyle={padding}
+        tabIndex={0}
+      />
     </View>
   )
 }

@@ -4,7 +4,6 @@ import { Platform, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { ErrorState } from "@/components/ui/error-state"
 import { FLOATING_BUTTON_ROOM } from "@/components/ui/floating-button"
-import { PauseWhenCovered } from "@/components/ui/pause-when-covered"
 import { Skeleton } from "@/components/ui/skeleton"
 import { Spinner } from "@/components/ui/spinner"
 import { StaleStrip } from "@/components/ui/stale-strip"
@@ -32,28 +31,26 @@ export function PagedRows<Item extends { id: string }>({
   return (
     <View className="flex-1">
       {list.stale && <StaleStrip />}
-      <PauseWhenCovered>
-        <FlashList
-          {...pull}
-          data={list.items}
-          keyExtractor={(item) => item.id}
-          renderItem={({ item }) => renderRow(item)}
-          onEndReached={list.hasMore ? list.loadMore : undefined}
-          onEndReachedThreshold={1}
-          // It is on by default, and would leave a newly created first row above the top edge.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
-          // A search's keyboard covers the last rows. A browser would take any scroll for a drag.
-          keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-          ListHeaderComponent={header}
-          ListEmptyComponent={failure ?? (list.loading ? <Skeleton /> : empty)}
-          ListFooterComponent={
-            <View className="pt-6" style={{ height: FLOATING_BUTTON_ROOM + bottom }}>
-              {list.loadingMore && <Spinner />}
-            </View>
-          }
-        />
-      </PauseWhenCovered>
+      <FlashList
+        {...pull}
+        data={list.items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => renderRow(item)}
+        onEndReached={list.hasMore ? list.loadMore : undefined}
+        onEndReachedThreshold={1}
+        // It is on by default, and would leave a newly created first row above the top edge.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        // A search's keyboard covers the last rows. A browser would take any scroll for a drag.
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+        ListHeaderComponent={header}
+        ListEmptyComponent={failure ?? (list.loading ? <Skeleton /> : empty)}
+        ListFooterComponent={
+          <View className="pt-6" style={{ height: FLOATING_BUTTON_ROOM + bottom }}>
+            {list.loadingMore && <Spinner />}
+          </View>
+        }
+      />
     </View>
   )
 }

@@ -28,7 +28,8 @@ async function isStill(): Promise<boolean> {
       ({ playState, effect }) => playState === "running" && effect?.getTiming().iterations === 1,
     )
   const waiting =
-    document.fonts.status === "loading" || loading.some((part) => part.checkVisibility())
+    document.fonts.status === "loading" ||
+    loading.some((part) => part.checkVisibility({ visibilityProperty: true }))
   return !changed && !moving && !waiting
 }
 

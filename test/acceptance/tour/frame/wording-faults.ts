@@ -14,7 +14,7 @@ const latinPhrases = (text: string) => text.match(/[a-z]+( [a-z]+)*/gi) ?? []
 /** Runs in the page: all that is shown or read out, apart from what fields hold. */
 function readScreen() {
   const shown = [...document.body.querySelectorAll("*")].filter((element) =>
-    element.checkVisibility(),
+    element.checkVisibility({ visibilityProperty: true }),
   )
   const fields = [...document.querySelectorAll<HTMLInputElement>("input, textarea")]
   const texts = shown.flatMap((element) => [
