@@ -55,6 +55,11 @@ export function RememberingContainer({ children }: { children: ReactNode }) {
     return () => drafts.keep(PLACE_DRAFT, FIRST_SCREEN)
   }, [drafts])
 
+  function rememberPlace(state: InitialState) {
+    drafts.keep(PLACE_DRAFT, placeSchema.parse(state))
+    drafts.flushQuietly()
+  }
+
   if (!start) return null
   return (
     <NavigationContainer
@@ -65,7 +70,7 @@ export function RememberingContainer({ children }: { children: ReactNode }) {
       linking={links}
       initialState={start.place}
       onReady={SplashScreen.hide}
-      onStateChange={(state) => state && drafts.keep(PLACE_DRAFT, placeSchema.parse(state))}
+      onStateChange={(state) => state && rememberPlace(state)}
     >
       {children}
     </NavigationContainer>
