@@ -5,7 +5,7 @@ import { exportBundles, PLATFORMS, runTool } from "./expo"
 let release
 
 beforeAll(async () => {
-  release = await exportBundles("--no-minify")
+  release = await exportBundles("--no-minify", "--max-workers", "2")
 }, 900_000)
 
 afterAll(() => release.remove())

@@ -24,6 +24,7 @@ export function watchStops(
     all: async () => [...(await layout()), ...(await findAccessFaults(page)), ...(await wording())],
   }
   const faults: string[] = []
+  const chosenViews = views.filter(({ testedIn = locale }) => SCREENSHOTS || testedIn === locale)
 
   async function examine(name: string, view: View) {
     const label = `${name}.${locale}-${view.name}`
@@ -37,7 +38,7 @@ export function watchStops(
   }
 
   async function stop(name: string) {
-    if (new RegExp(STOP).test(name)) for (const view of views) await examine(name, view)
+    if (new RegExp(STOP).test(name)) for (const view of chosenViews) await examine(name, view)
     await showAs(page, views[0])
     await settle()
   }
