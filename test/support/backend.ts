@@ -33,7 +33,8 @@ export async function createSurroundings(settings = {}) {
     async close() {
       await inbox.close()
       await database.drop()
-      await rm(photoDir, { recursive: true, force: true })
+      // A thumbnail whose request was abandoned may still be on its way into the folder.
+      await rm(photoDir, { recursive: true, force: true, maxRetries: 5 })
     },
   }
 }
