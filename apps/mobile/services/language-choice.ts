@@ -1,11 +1,10 @@
-import { type Locale, LOCALES, type Profile, profileSchema } from "@jawla/domain"
+import { type Locale, LOCALES, oneAtATime, type Profile, profileSchema } from "@jawla/domain"
 import * as z from "zod"
 import { createStore } from "zustand/vanilla"
 import { directionOf } from "@/lib/bidi"
 import { i18n } from "@/lib/i18n"
 import type { Account } from "@/services/account/account"
 import type { DeviceServices } from "@/services/device/device-services"
-import { takeTurns } from "@/services/sync/take-turns"
 
 const KEY = "language"
 
@@ -26,8 +25,8 @@ export function createLanguageChoice(
   deviceLocale: Locale,
 ) {
   const shown = createStore<Locale | null>(() => null)
-  const inTurn = takeTurns()
-  const askInTurn = takeTurns()
+  const inTurn = oneAtATime()
+  const askInTurn = oneAtATime()
   let choice: Choice = { locale: deviceLocale }
 
   function signedIn() {

@@ -1,6 +1,7 @@
 export * from "./dates"
 export * from "./ids"
 export * from "./limits"
+export * from "./one-at-a-time"
 export * from "./problems"
 export * from "./text"
 export * from "./rules/action-items"

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto"
-import { type Instant, Problem } from "@jawla/domain"
+import { type Instant, oneAtATime, Problem } from "@jawla/domain"
 import { makeThumbnail } from "./jpeg"
-import { oneAtATime } from "./one-at-a-time"
 import type { PhotoStore } from "./photo-store"
 
 /** Each upload has a file of its own, so a repeat or a reused id never overwrites a photo. */

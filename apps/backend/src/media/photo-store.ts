@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { mkdir, open, readFile, rename, rm, writeFile } from "node:fs/promises"
 import { dirname, join } from "node:path"
-import { Problem } from "@jawla/domain"
-import { oneAtATime } from "./one-at-a-time"
+import { oneAtATime, Problem } from "@jawla/domain"
 
 /** Keys are relative paths made by the server, one folder deep. */
 export interface PhotoStore {

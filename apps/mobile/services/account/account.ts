@@ -1,5 +1,6 @@
 import {
   type NewOrganization,
+  oneAtATime,
   type Profile,
   type ProfileChange,
   profileSchema,
@@ -11,7 +12,6 @@ import { createApiClient } from "@/services/api/api-client"
 import { createServerClock } from "@/services/api/server-clock"
 import { createTransport } from "@/services/api/transport"
 import type { DeviceServices } from "@/services/device/device-services"
-import { takeTurns } from "@/services/sync/take-turns"
 import { openSavedSession, type SavedSession } from "./saved-session"
 import { openWorkspace, type Workspace } from "./workspace"
 
@@ -35,7 +35,7 @@ export function createAccount(device: DeviceServices, adapter?: AxiosAdapter) {
   const saved = openSavedSession(device)
   const show = (next: Session) => session.setState(next, true)
   // Two workspaces must never be open on one store, so these changes take turns.
-  const inTurn = takeTurns()
+  const inTurn = oneAtATime()
 
   function openedWorkspace(): Workspace | null {
     const current = session.getState()

@@ -1,9 +1,8 @@
-import { LIMITS } from "@jawla/domain"
+import { LIMITS, oneAtATime } from "@jawla/domain"
 import { ownerKey } from "@/services/sync/state/keys"
 import type { PhotoOwner } from "@/services/sync/state/records"
 import { ownerTopic } from "@/services/sync/state/signals"
 import type { SyncContext } from "@/services/sync/sync-context"
-import { takeTurns } from "@/services/sync/take-turns"
 import { photosOf, uploadedPhoto } from "@/services/sync/views/photos"
 import type { PhotoProblem, PhotoView } from "@/services/sync/views/types"
 import { addDraftPhoto, draftPhotos, ownerExists } from "@/services/sync/work/draft-photos"
@@ -22,7 +21,7 @@ export function createIntake(context: SyncContext) {
   const { device, photoFiles, signals } = context
   const preparing = new Map<string, number>()
   // One at a time, because a decoded camera image takes tens of megabytes.
-  const inTurn = takeTurns()
+  const inTurn = oneAtATime()
   // It counts as being prepared, and is not shown, until its record is stored.
   let recording: string | null = null
 

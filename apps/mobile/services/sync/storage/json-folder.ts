@@ -1,6 +1,6 @@
+import { oneAtATime } from "@jawla/domain"
 import { throwStorageFailed } from "@/services/api/app-error"
 import type { DocumentFiles } from "@/services/device/document-files"
-import { takeTurns } from "@/services/sync/take-turns"
 import { decode, encode } from "./stored-format"
 
 const EXTENSIONS = /(\.next)?\.json$/
@@ -14,7 +14,7 @@ export type JsonFolder<Data> = ReturnType<typeof openJsonFolder<Data>>
 export function openJsonFolder<Data>(files: DocumentFiles, folder: string) {
   const mainPath = (name: string) => `${folder}/${name}.json`
   const nextPath = (name: string) => `${folder}/${name}.next.json`
-  const turns = takeTurns()
+  const turns = oneAtATime()
   const inTurn = <Result>(task: () => Promise<Result>) => turns(task).catch(throwStorageFailed)
 
   async function readFile(path: string): Promise<Data | undefined> {

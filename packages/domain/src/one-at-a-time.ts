@@ -1,5 +1,5 @@
 /** Runs the tasks handed to it one after another. One that fails does not stop the next. */
-export function takeTurns() {
+export function oneAtATime() {
   let last: Promise<unknown> = Promise.resolve()
 
   return <Result>(task: () => Promise<Result>): Promise<Result> => {
